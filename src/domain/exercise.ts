@@ -1,0 +1,61 @@
+export const EXERCISE_TYPES = ['strength', 'cardio', 'swim'] as const;
+export type ExerciseType = (typeof EXERCISE_TYPES)[number];
+
+/** The types that are logged as segments. */
+export const SPORTS = ['cardio', 'swim'] as const;
+export type Sport = (typeof SPORTS)[number];
+
+export const MUSCLE_GROUPS = [
+    'chest',
+    'back',
+    'shoulders',
+    'biceps',
+    'triceps',
+    'core',
+    'quads',
+    'hamstrings',
+    'glutes',
+    'calves',
+    'fullBody',
+] as const;
+export type MuscleGroup = (typeof MUSCLE_GROUPS)[number];
+
+export const SEGMENT_KINDS = ['warmUp', 'work', 'recovery', 'coolDown'] as const;
+export type SegmentKind = (typeof SEGMENT_KINDS)[number];
+
+export const STROKES = [
+    'freestyle',
+    'backstroke',
+    'breaststroke',
+    'butterfly',
+    'medley',
+    'kick',
+    'drill',
+] as const;
+export type Stroke = (typeof STROKES)[number];
+
+/** What lists and the logger need to know about an exercise. */
+export interface ExerciseBrief {
+    id: string;
+    name: string;
+    type: ExerciseType;
+    muscleGroups: MuscleGroup[];
+    /** Runs share their best times; a bike's 5 km is no running record. */
+    isRun: boolean;
+    /** Its sets start out holding seconds in place of reps. */
+    isTimed: boolean;
+    defaultKind: SegmentKind;
+    defaultStroke: Stroke | null;
+}
+
+/** Equal for names that differ only in case, accents, spacing or punctuation. */
+export function nameKey(name: string): string {
+    const folded = foldText(name);
+    return folded.replace(/[^\p{L}\p{M}\p{N}]/gu, '') || folded.trim();
+}
+
+export const foldText = (text: string) =>
+    text
+        .normalize('NFKD')
+        .replace(/[\u0300-\u036f]/g, '')
+        .toLowerCase();

@@ -1,0 +1,18 @@
+export const LIMITS = {
+    weightKg: 500,
+    reps: 999,
+    rir: 10,
+    rpe: 10,
+    restSec: 900,
+    sendOffSec: 3600,
+    segmentMetres: 1_000_000,
+    segmentSec: 100 * 3600,
+    paceSec: 2 * 3600,
+    poolLength: 1000,
+    repeatsPerBlock: 100,
+    rowsPerSession: 1000,
+    plannedSets: 20,
+    daysPerProgram: 366,
+    exercisesPerDay: 50,
+    nameLength: 120,
+} as const;

@@ -1,0 +1,102 @@
+import type { Instant } from './dates';
+import type { ExerciseBrief, Sport } from './exercise';
+import { paceUnitFor } from './pace';
+import type { DistanceUnit, PoolUnit } from './units';
+
+export const PROGRAM_KINDS = ['strength', 'running', 'mixed'] as const;
+export type ProgramKind = (typeof PROGRAM_KINDS)[number];
+
+export const PROGRAM_SOURCES = ['template', 'builder', 'ai', 'import'] as const;
+export type ProgramSource = (typeof PROGRAM_SOURCES)[number];
+
+export const LOCATIONS = ['gym', 'home', 'outdoor'] as const;
+export type DayLocation = (typeof LOCATIONS)[number];
+
+/** What a program asks of one exercise. For runs and swims, `sets` counts the repeats. */
+export interface Prescription {
+    sets: number;
+    repsMin: number | null;
+    repsMax: number | null;
+    restSetSec: number;
+    restAfterSec: number;
+    /** In `distanceUnit`, as typed. */
+    distance: number | null;
+    distanceUnit: DistanceUnit | null;
+    durationSec: number | null;
+    /** Seconds per `plannedPaceUnit`. */
+    targetPaceSec: number | null;
+}
+
+/** A plan's pace follows its own distance unit and never the settings, so a file means one thing. */
+export const plannedPaceUnit = (sport: Sport, distanceUnit: DistanceUnit | null) =>
+    paceUnitFor(sport, distanceUnit, 'km');
+
+export interface PlannedItem {
+    id: string;
+    exercise: ExerciseBrief;
+    prescription: Prescription;
+}
+
+export interface ProgramDay {
+    id: string;
+    title: string;
+    location: DayLocation;
+    exercises: PlannedItem[];
+}
+
+export interface Program {
+    id: string;
+    name: string;
+    kind: ProgramKind;
+    isActive: boolean;
+    nextDayIndex: number;
+    source: ProgramSource;
+    createdAt: Instant;
+    days: ProgramDay[];
+}
+
+/** Gives a program other days. The pointer stays on its day or, if that is gone, the one after. */
+export function withDays(program: Program, days: ProgramDay[]): Program {
+    const { days: before, nextDayIndex } = program;
+    const upcoming = [...before.slice(nextDayIndex), ...before.slice(0, nextDayIndex)];
+    const newIndexes = upcoming.map((day) => days.findIndex(({ id }) => id === day.id));
+    return { ...program, days, nextDayIndex: newIndexes.find((index) => index >= 0) ?? 0 };
+}
+
+export const changeDay = (program: Program, id: string, change: (day: ProgramDay) => ProgramDay) =>
+    withDays(
+        program,
+        program.days.map((day) => (day.id === id ? change(day) : day)),
+    );
+
+/** A program's kind follows from its exercises; an empty one keeps the kind that it had. */
+export function kindOf({ days, kind }: Pick<Program, 'days' | 'kind'>): ProgramKind {
+    const types = new Set(days.flatMap((day) => day.exercises.map((item) => item.exercise.type)));
+    if (types.size === 0) return kind;
+    if (types.size > 1 || types.has('swim')) return 'mixed';
+    return types.has('cardio') ? 'running' : 'strength';
+}
+
+export type Rests = Pick<Prescription, 'restSetSec' | 'restAfterSec'>;
+
+export const NO_TARGETS = {
+    repsMin: null,
+    repsMax: null,
+    distance: null,
+    distanceUnit: null,
+    durationSec: null,
+    targetPaceSec: null,
+} as const;
+
+/** A sound starting point for an exercise that has just been added to a day. */
+export function defaultPrescription(
+    { type, isTimed }: ExerciseBrief,
+    { restSetSec, restAfterSec, poolUnit }: Rests & { poolUnit: PoolUnit },
+): Prescription {
+    const base = { ...NO_TARGETS, sets: 3, restSetSec, restAfterSec };
+    if (type === 'cardio') return { ...base, sets: 1, durationSec: 1800, restAfterSec: 0 };
+    if (type === 'swim') {
+        return { ...base, sets: 8, distance: 100, distanceUnit: poolUnit, restSetSec: 20 };
+    }
+    return isTimed ? { ...base, durationSec: 30 } : { ...base, repsMin: 8, repsMax: 12 };
+}

@@ -1,0 +1,70 @@
+import { formatMinutes } from '../format';
+import { LIMITS } from '../limits';
+import { roundTo } from '../units';
+import { accept, andThen, isNegative, reject, tidy, type Reading } from './reading';
+
+const TIME_WORDS = [
+    { seconds: 3600, words: ['hours', 'hrs'] },
+    { seconds: 60, words: ['minutes', 'mins', "'", '’'] },
+    { seconds: 1, words: ['seconds', 'secs', '"', '”'] },
+];
+
+const notTime = reject({ code: 'notTime' });
+
+const clockSeconds = (parts: string[]) => parts.reduce((sum, part) => sum * 60 + Number(part), 0);
+
+/** Bare digits fill from the right, as on a microwave: 2500 is 25:00, and 90 carries to 1:30. */
+function readDigits(whole: string, fraction: string): Reading<number> {
+    const parts = [whole.slice(0, -4), whole.slice(-4, -2), whole.slice(-2)];
+    return accept(clockSeconds(parts) + Number(`0.${fraction}`));
+}
+
+function readClock(clock: string, fraction: string): Reading<number> {
+    const parts = clock.split(':');
+    if (parts.length > 3) return notTime;
+    if (parts.slice(1).some((part) => Number(part) > 59)) return reject({ code: 'clockOverflow' });
+    return accept(clockSeconds(parts) + Number(`0.${fraction}`));
+}
+
+/** "25 min", "1500s" or "1h 5": a last number without a word takes the next smaller unit. */
+function readWords(text: string): Reading<number> {
+    const part = /(\d+(?:\.\d*)?)\s*([a-z]+|['’"”])?\s*/g;
+    if (text.replace(part, '') !== '') return notTime;
+    let seconds = 0;
+    let lastUnit = -1;
+    for (const [, amount, word] of text.matchAll(part)) {
+        if (!word && lastUnit < 0) return notTime;
+        const index = word
+            ? TIME_WORDS.findIndex(({ words }) => words.some((whole) => whole.startsWith(word)))
+            : lastUnit + 1;
+        const unit = TIME_WORDS[index];
+        if (!unit || index <= lastUnit) return notTime;
+        seconds += Number(amount) * unit.seconds;
+        lastUnit = index;
+    }
+    return accept(seconds);
+}
+
+function readSeconds(text: string): Reading<number> {
+    if (/^[:.]*$/.test(text)) return accept<number>(null);
+    if (isNegative(text)) return reject({ code: 'negative' });
+    const [, whole, fraction = ''] = /^([\d:]*)(?:\.(\d*))?$/.exec(text) ?? [];
+    if (whole === undefined) return readWords(text);
+    return whole.includes(':') ? readClock(whole, fraction) : readDigits(whole, fraction);
+}
+
+/** Reads a duration to a hundredth of a second. */
+export function readTime(typed: string, maxSec: number = LIMITS.segmentSec): Reading<number> {
+    return andThen(readSeconds(tidy(typed).replaceAll(',', '.')), (seconds) =>
+        seconds <= maxSec
+            ? accept(roundTo(seconds, 2))
+            : reject({ code: 'tooLarge', limit: formatMinutes(maxSec / 60) }),
+    );
+}
+
+export const readRest = (typed: string): Reading<number> =>
+    andThen(readTime(typed, LIMITS.restSec), (seconds) => accept(Math.round(seconds)));
+
+/** A pace has no hundredths, so 5.20 is 5:20, as people write it. */
+export const readPace = (typed: string): Reading<number> =>
+    readTime(typed.replace(/^(\s*\d+)[.,](?=\d{0,2}\s*$)/, '$1:'), LIMITS.paceSec);

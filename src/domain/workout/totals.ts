@@ -1,0 +1,86 @@
+import { secondsBetween } from '../dates';
+import type { Sport } from '../exercise';
+import { sumOf } from '../lists';
+import { paceSeconds, paceUnitFor, type PaceUnit } from '../pace';
+import type { RoadUnit } from '../units';
+import { volumeKg } from './load';
+import { isCompleted, type Entry, type SegmentRow, type Workout } from './model';
+
+export type PacedSegment = SegmentRow & { distanceM: number; timeSec: number };
+
+export const hasPace = (segment: SegmentRow): segment is PacedSegment =>
+    Boolean(segment.distanceM && segment.timeSec);
+
+/** Total time over total distance, for the completed rows that have both. Never an average. */
+export function overallPace(segments: readonly SegmentRow[], unit: PaceUnit): number | null {
+    const paced = segments.filter((segment) => isCompleted(segment) && hasPace(segment));
+    return paceSeconds(
+        sumOf(paced, (segment) => segment.timeSec),
+        sumOf(paced, (segment) => segment.distanceM),
+        unit,
+    );
+}
+
+/** Miles and yards rule a total when they make up most of its distance. */
+export function sharedPaceUnit(sport: Sport, segments: readonly SegmentRow[], road: RoadUnit) {
+    const imperial = sport === 'swim' ? 'yd' : 'mi';
+    const lead = sumOf(
+        segments,
+        ({ distanceM, distanceUnit }) => (distanceM ?? 1) * (distanceUnit === imperial ? 1 : -1),
+    );
+    return paceUnitFor(sport, lead > 0 ? imperial : null, road);
+}
+
+export interface SegmentTotals {
+    paceUnit: PaceUnit;
+    distanceM: number;
+    movingSec: number;
+    overallPace: number | null;
+    workPace: number | null;
+}
+
+export function segmentTotals(
+    sport: Sport,
+    segments: readonly SegmentRow[],
+    road: RoadUnit,
+): SegmentTotals {
+    const paceUnit = sharedPaceUnit(sport, segments, road);
+    const completed = segments.filter(isCompleted);
+    const work = completed.filter((segment) => segment.kind === 'work');
+    return {
+        paceUnit,
+        distanceM: sumOf(completed, (segment) => segment.distanceM),
+        movingSec: sumOf(completed, (segment) => segment.timeSec),
+        overallPace: overallPace(completed, paceUnit),
+        workPace: overallPace(work, paceUnit),
+    };
+}
+
+export const segmentsOfSport = (entries: readonly Entry[], sport: Sport) =>
+    entries.flatMap((entry) => (entry.exercise.type === sport ? entry.segments : []));
+
+export interface TrainingTotals {
+    setCount: number;
+    volumeKg: number;
+    cardio: SegmentTotals;
+    swim: SegmentTotals;
+}
+
+/** Totals of one workout's entries, or of a whole week's. Land and water never add up. */
+export function trainingTotals(entries: readonly Entry[], road: RoadUnit): TrainingTotals {
+    const sets = entries.flatMap((entry) => entry.sets).filter(isCompleted);
+    return {
+        setCount: sets.length,
+        volumeKg: volumeKg(sets),
+        cardio: segmentTotals('cardio', segmentsOfSport(entries, 'cardio'), road),
+        swim: segmentTotals('swim', segmentsOfSport(entries, 'swim'), road),
+    };
+}
+
+/** Start to finish or, for a workout typed in afterwards, the time that its segments took. */
+export function workoutMinutes({ startedAt, finishedAt, entries }: Workout): number {
+    const elapsedSec = finishedAt ? secondsBetween(startedAt, finishedAt) : 0;
+    const completed = entries.flatMap((entry) => entry.segments).filter(isCompleted);
+    const movingSec = sumOf(completed, (segment) => segment.timeSec);
+    return Math.round(Math.max(elapsedSec, movingSec) / 60);
+}
