@@ -1,0 +1,22 @@
+import { sql } from 'drizzle-orm';
+import { check, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+export const appMeta = sqliteTable(
+    'AppMeta',
+    {
+        id: integer().primaryKey().default(1),
+        schemaVersion: integer().notNull(),
+        /** Which edition of the built-in guide the Exercise table holds. */
+        guideRevision: text(),
+        lastZipPath: text(),
+        lastZipAt: text(),
+    },
+    () => [check('AppMeta_single_row', sql`"id" = 1`)],
+);
+
+export const importSnapshots = sqliteTable('ImportSnapshot', {
+    id: text().primaryKey(),
+    createdAt: text().notNull(),
+    filePath: text().notNull(),
+    reason: text().notNull(),
+});

@@ -1,0 +1,120 @@
+import { sql } from 'drizzle-orm';
+import { index, integer, real, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+
+import { EXERCISE_TYPES, SEGMENT_KINDS, STROKES } from '@/domain/exercise';
+import { DISTANCE_UNITS, SPORT_UNITS } from '@/domain/units';
+
+import { equipmentProfiles, exercises } from './exercises';
+import { programDays } from './programs';
+
+export const sessions = sqliteTable(
+    'Session',
+    {
+        id: text().primaryKey(),
+        date: text().notNull(),
+        startedAt: text().notNull(),
+        finishedAt: text(),
+        programDayId: text().references(() => programDays.id, { onDelete: 'set null' }),
+        title: text(),
+        type: text({ enum: EXERCISE_TYPES }).notNull(),
+        state: text({ enum: ['in_progress', 'finished'] }).notNull(),
+        // Timers are stored as instants, so they stay right while the app is away or killed.
+        restStartedAt: text(),
+        restEndsAt: text(),
+        stopwatchSegmentId: text(),
+        stopwatchStartedAt: text(),
+    },
+    (table) => [
+        index('Session_by_date').on(table.date, table.startedAt),
+        index('Session_by_program_day').on(table.programDayId),
+        uniqueIndex('Session_one_in_progress')
+            .on(table.state)
+            .where(sql`"state" = 'in_progress'`),
+    ],
+);
+
+const placeInSession = () => ({
+    id: text().primaryKey(),
+    sessionId: text()
+        .notNull()
+        .references(() => sessions.id, { onDelete: 'cascade' }),
+    exerciseId: text()
+        .notNull()
+        .references(() => exercises.id),
+    order: integer().notNull(),
+});
+
+export const sessionExercises = sqliteTable(
+    'SessionExercise',
+    {
+        ...placeInSession(),
+        /** A copy of the session's date, so that "last time" is one index look-up. */
+        sessionDate: text().notNull(),
+        repsMin: integer(),
+        repsMax: integer(),
+        targetTimeSec: real(),
+        restSetSec: integer().notNull(),
+        restAfterSec: integer().notNull(),
+        poolLength: real(),
+        poolUnit: text({ enum: SPORT_UNITS.swim }).notNull().default('m'),
+    },
+    (table) => [
+        index('SessionExercise_by_session').on(table.sessionId),
+        index('SessionExercise_by_exercise').on(table.exerciseId, table.sessionDate),
+    ],
+);
+
+const placeInEntry = () => ({
+    ...placeInSession(),
+    sessionExerciseId: text()
+        .notNull()
+        .references(() => sessionExercises.id, { onDelete: 'cascade' }),
+    completedAt: text(),
+});
+
+export const setEntries = sqliteTable(
+    'SetEntry',
+    {
+        ...placeInEntry(),
+        equipmentProfileId: text().references(() => equipmentProfiles.id, { onDelete: 'set null' }),
+        weightKg: real(),
+        implements: integer().notNull().default(1),
+        implementKg: real(),
+        reps: integer(),
+        timeSec: real(),
+        rir: integer(),
+        isWarmUp: integer({ mode: 'boolean' }).notNull().default(false),
+        isTimed: integer({ mode: 'boolean' }).notNull().default(false),
+    },
+    (table) => [
+        index('SetEntry_by_session').on(table.sessionId),
+        index('SetEntry_by_entry').on(table.sessionExerciseId),
+        index('SetEntry_by_profile')
+            .on(table.equipmentProfileId)
+            .where(sql`"equipmentProfileId" is not null`),
+    ],
+);
+
+export const segments = sqliteTable(
+    'Segment',
+    {
+        ...placeInEntry(),
+        blockId: text(),
+        kind: text({ enum: SEGMENT_KINDS }).notNull().default('work'),
+        stroke: text({ enum: STROKES }),
+        distanceM: real(),
+        distanceUnit: text({ enum: DISTANCE_UNITS }).notNull(),
+        timeSec: real(),
+        typedPaceSecPerKm: real(),
+        derived: text({ enum: ['distance', 'time'] }),
+        targetPaceSecPerKm: real(),
+        rpe: integer(),
+        restSec: integer(),
+        sendOffSec: integer(),
+    },
+    (table) => [
+        index('Segment_by_session').on(table.sessionId),
+        index('Segment_by_entry').on(table.sessionExerciseId),
+        index('Segment_fastest').on(table.distanceM, table.stroke, table.timeSec),
+    ],
+);

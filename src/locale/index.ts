@@ -1,0 +1,36 @@
+import { createInstance } from 'i18next';
+
+import ai from './en/ai.json';
+import common from './en/common.json';
+import data from './en/data.json';
+import guide from './en/guide.json';
+import health from './en/health.json';
+import history from './en/history.json';
+import logger from './en/logger.json';
+import programs from './en/programs.json';
+import settings from './en/settings.json';
+import today from './en/today.json';
+
+const english = { common, today, logger, programs, guide, history, health, ai, data, settings };
+
+declare module 'i18next' {
+    interface CustomTypeOptions {
+        defaultNS: 'common';
+        resources: typeof english;
+    }
+}
+
+const i18n = createInstance();
+i18n.init({
+    lng: 'en',
+    resources: { en: english },
+    defaultNS: 'common',
+    initAsync: false,
+    // Text is never rendered as HTML, and users' names must come through unchanged.
+    interpolation: { escapeValue: false },
+});
+
+type Namespace = Exclude<keyof typeof english, 'common'>;
+
+/** `t('save')` reads common.json, and `t('logger:finish')` reads logger.json. */
+export const t = i18n.getFixedT<['common', ...Namespace[]]>('en');

@@ -1,0 +1,68 @@
+import { SPORTS, type ExerciseBrief, type Sport } from '@/domain/exercise';
+import { formatClock, formatVolume } from '@/domain/format';
+import { WEIGHT_STEP, type RoadUnit, type Units, type WeightUnit } from '@/domain/units';
+import type { Race } from '@/domain/workout/bests';
+import { headlineOf } from '@/domain/workout/describe';
+import { formatSet } from '@/domain/workout/load';
+import type { Entry, SegmentRow, Workout } from '@/domain/workout/model';
+import type { Advice, RepTarget } from '@/domain/workout/recommendation';
+import { sportOf } from '@/domain/workout/segments';
+import { segmentsOfSport, trainingTotals } from '@/domain/workout/totals';
+
+import { t } from '.';
+
+export const joinFacts = (facts: readonly (string | false | null | undefined)[]) =>
+    facts.filter(Boolean).join(' · ');
+
+export const workoutTitle = ({ title, type }: Pick<Workout, 'title' | 'type'>) =>
+    title ?? t(`workout.untitled.${type}`);
+
+export const describeAdvice = (advice: Advice, unit: WeightUnit) =>
+    t(`advice.${advice}`, { step: `${WEIGHT_STEP[unit]} ${unit}` });
+
+export const describeExercise = ({ type, muscleGroups }: ExerciseBrief) =>
+    joinFacts([t(`type.${type}`), muscleGroups.map((group) => t(`muscle.${group}`)).join(', ')]);
+
+/** 8 × 400 m at 3:45/km. */
+export function describeSegments(
+    sport: Sport,
+    segments: readonly SegmentRow[],
+    road: RoadUnit,
+): string | null {
+    const headline = headlineOf(sport, segments, road);
+    if (!headline?.pace) return headline?.amount ?? null;
+    return t('workout.atPace', { amount: headline.amount, pace: headline.pace });
+}
+
+/** One line for a whole workout: 12 sets · 4200 kg · 5 km at 5:00/km. */
+export function describeEntries(
+    entries: readonly Entry[],
+    { weightUnit, distanceUnit }: Units,
+): string {
+    const { setCount, volumeKg } = trainingTotals(entries, distanceUnit);
+    const facts = joinFacts([
+        setCount > 0 && t('workout.sets', { count: setCount }),
+        volumeKg > 0 && formatVolume(volumeKg, weightUnit),
+        ...SPORTS.map((sport) =>
+            describeSegments(sport, segmentsOfSport(entries, sport), distanceUnit),
+        ),
+    ]);
+    return facts || t('workout.nothingLogged');
+}
+
+/** 80 kg × 5, 80 kg × 4 or, for a run or swim, its headline. */
+export const describeEntry = (entry: Entry, { weightUnit, distanceUnit }: Units) =>
+    describeSegments(sportOf(entry), entry.segments, distanceUnit) ??
+    entry.sets.map((set) => formatSet(set, weightUnit)).join(', ');
+
+/** 5–8 reps, 5 reps or 0:45; null without a target. */
+export function describeEffort({ repsMin, repsMax }: RepTarget, seconds: number | null) {
+    if (repsMin === null) return seconds ? formatClock(seconds) : null;
+    if (repsMax === null || repsMax === repsMin) return t('workout.reps', { count: repsMin });
+    return t('workout.repRange', { repsMin, repsMax });
+}
+
+export function raceName({ name, stroke }: Race): string {
+    if (name === 'halfMarathon' || name === 'marathon') return t(`raceName.${name}`);
+    return stroke ? `${name} ${t(`stroke.${stroke}`).toLowerCase()}` : name;
+}

@@ -1,0 +1,13 @@
+import type { Connection } from '@/db/connection';
+import { createDiary, type Diary } from '@/db/diary';
+import { migrate } from '@/db/migrate';
+
+import { installGuide, isGuideCurrent } from './guide';
+
+/** Readies a new, current or older database for use. It never resets one that fails. */
+export async function openDiary<C extends Connection>(connection: C): Promise<Diary<C>> {
+    await migrate(connection);
+    const diary = createDiary(connection);
+    if (!(await diary.read(isGuideCurrent))) await diary.write(installGuide);
+    return diary;
+}

@@ -1,0 +1,102 @@
+import { and, eq, inArray, notInArray, sql } from 'drizzle-orm';
+
+import type { Db } from '@/db/connection';
+import { plannedExercises, programDays, programs } from '@/db/schema';
+import { upsert } from '@/db/upsert';
+import { newId } from '@/device/id';
+import { LIMITS } from '@/domain/limits';
+import type { Program } from '@/domain/program';
+import { Refusal } from '@/domain/refusal';
+import { t } from '@/locale';
+
+import { readProgram } from './read';
+
+function checkSize({ days }: Program) {
+    if (days.length > LIMITS.daysPerProgram) {
+        throw new Refusal(t('programs:tooManyDays', { limit: LIMITS.daysPerProgram }));
+    }
+    if (days.some((day) => day.exercises.length > LIMITS.exercisesPerDay)) {
+        throw new Refusal(t('programs:tooManyExercises', { limit: LIMITS.exercisesPerDay }));
+    }
+}
+
+/** Stores a whole program. Days keep their ids, so workouts stay linked to them. */
+export async function saveProgram(db: Db, program: Program): Promise<void> {
+    checkSize(program);
+    const { days, ...head } = program;
+    const dayIds = days.map(({ id }) => id);
+    await upsert(db, programs, [head]);
+    await db
+        .delete(programDays)
+        .where(and(eq(programDays.programId, head.id), notInArray(programDays.id, dayIds)));
+    await upsert(
+        db,
+        programDays,
+        days.map(({ id, title, location }, order) => ({
+            id,
+            programId: head.id,
+            order,
+            title,
+            location,
+        })),
+    );
+    await db.delete(plannedExercises).where(inArray(plannedExercises.dayId, dayIds));
+    await upsert(
+        db,
+        plannedExercises,
+        days.flatMap((day) =>
+            day.exercises.map(({ id, exercise, prescription }, order) => ({
+                ...prescription,
+                id,
+                dayId: day.id,
+                exerciseId: exercise.id,
+                order,
+            })),
+        ),
+    );
+}
+
+export type NewProgram = Omit<Program, 'id' | 'isActive' | 'nextDayIndex'>;
+
+/** Stores a copy under fresh ids and gives its id. A user's first program becomes active. */
+export async function addProgram(db: Db, program: NewProgram): Promise<string> {
+    const id = newId();
+    const days = program.days.map((day) => ({
+        ...day,
+        id: newId(),
+        exercises: day.exercises.map((item) => ({ ...item, id: newId() })),
+    }));
+    const isActive = (await db.$count(programs)) === 0;
+    await saveProgram(db, { ...program, id, days, isActive, nextDayIndex: 0 });
+    return id;
+}
+
+/** Edits the program as it is stored now, so that quick edits never undo one another. */
+export async function editProgram(db: Db, id: string, edit: (program: Program) => Program) {
+    const program = await readProgram(db, id);
+    if (!program) throw new Refusal(t('errors.notFoundDetail'));
+    await saveProgram(db, edit(program));
+}
+
+export const deactivatePrograms = (db: Db) => db.update(programs).set({ isActive: false });
+
+export async function activateProgram(db: Db, id: string): Promise<void> {
+    await deactivatePrograms(db);
+    await db.update(programs).set({ isActive: true }).where(eq(programs.id, id));
+}
+
+/** Workouts keep their own copies of titles and targets, so history is unchanged. */
+export async function deleteProgram(db: Db, id: string): Promise<void> {
+    await db.delete(programs).where(eq(programs.id, id));
+}
+
+/** Points a program at the day after the one that was just done. */
+export async function advancePointer(db: Db, dayId: string): Promise<void> {
+    const day = await db.select().from(programDays).where(eq(programDays.id, dayId)).get();
+    if (!day) return;
+    const dayCount = db.$count(programDays, eq(programDays.programId, day.programId));
+    await db
+        .update(programs)
+        .set({ nextDayIndex: sql`(${day.order} + 1) % ${dayCount}` })
+        .where(eq(programs.id, day.programId));
+}

@@ -1,0 +1,21 @@
+import type { Db } from '@/db/connection';
+import type { Workout } from '@/domain/workout/model';
+
+import { advancePointer } from '../programs/write';
+import { readWorkout } from './read';
+import { deleteWorkout, saveWorkout } from './save';
+
+/** Stores a finished workout. Only its first finish moves the program on, so twice is safe. */
+export async function finishWorkout(db: Db, finished: Workout): Promise<'saved' | 'dropped'> {
+    const stored = await readWorkout(db, finished.id);
+    if (!stored) return 'dropped';
+    const { programDayId, state } = stored;
+
+    if (finished.entries.length === 0 && programDayId === null) {
+        await deleteWorkout(db, finished.id);
+        return 'dropped';
+    }
+    await saveWorkout(db, stored, { ...finished, programDayId });
+    if (state === 'in_progress' && programDayId) await advancePointer(db, programDayId);
+    return 'saved';
+}
