@@ -1,0 +1,81 @@
+import { View } from 'react-native';
+
+import { RADIUS, themedStyles, TOUCH_TARGET } from '@/theme';
+
+import { Row } from '../layout/stacks';
+import { Caption, Text } from '../text';
+import { Touchable, type TouchableProps } from './touchable';
+
+export function Chip({ label, isOn, style, ...props }: TouchableProps & { label: string }) {
+    const styles = useStyles();
+    return (
+        <Touchable isOn={isOn} {...props} style={[styles.chip, isOn && styles.on, style]}>
+            <Text variant="caption" color={isOn ? 'background' : 'text'} style={styles.label}>
+                {label}
+            </Text>
+        </Touchable>
+    );
+}
+
+export interface ChoiceProps<T> {
+    label: string;
+    options: readonly T[];
+    labelOf: (option: T) => string;
+    value: T | null;
+    onChange: (option: T) => void;
+}
+
+/** A labelled choice of one option, as chips that wrap. */
+export function ChipChoice<T>({ label, options, labelOf, value, onChange }: ChoiceProps<T>) {
+    const styles = useStyles();
+    return (
+        <View role="group" aria-label={label} style={styles.group}>
+            <Caption>{label}</Caption>
+            <Row wraps>
+                {options.map((option) => (
+                    <Chip
+                        key={labelOf(option)}
+                        label={labelOf(option)}
+                        isOn={option === value}
+                        onPress={() => onChange(option)}
+                    />
+                ))}
+            </Row>
+        </View>
+    );
+}
+
+/** Switches between the views of one screen. Its label is only for screen readers. */
+export function Segmented<T>({ label, options, labelOf, value, onChange }: ChoiceProps<T>) {
+    const styles = useStyles();
+    return (
+        <View role="group" aria-label={label} style={styles.track}>
+            {options.map((option) => (
+                <Chip
+                    key={labelOf(option)}
+                    label={labelOf(option)}
+                    isOn={option === value}
+                    onPress={() => onChange(option)}
+                    style={styles.segment}
+                />
+            ))}
+        </View>
+    );
+}
+
+const useStyles = themedStyles((colors) => ({
+    chip: {
+        minHeight: TOUCH_TARGET,
+        minWidth: TOUCH_TARGET,
+        paddingHorizontal: 16,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: RADIUS.pill,
+        backgroundColor: colors.control,
+    },
+    on: { backgroundColor: colors.text },
+    label: { fontWeight: '600' },
+    group: { gap: 8 },
+    track: { flexDirection: 'row', borderRadius: RADIUS.pill, backgroundColor: colors.control },
+    segment: { flex: 1, paddingHorizontal: 4 },
+}));

@@ -1,0 +1,69 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+
+import { formatClock } from '@/domain/format';
+import { LIMITS } from '@/domain/limits';
+import { t } from '@/locale';
+import { RADIUS, themedStyles } from '@/theme';
+
+import { fill, Row } from '../layout/stacks';
+import { Text } from '../text';
+import { IconButton } from './button';
+
+interface StepperProps {
+    /** What is stepped, for screen readers: "weight" gives "Less weight" and "More weight". */
+    name: string;
+    value?: string;
+    fills?: boolean;
+    onStep: (step: -1 | 1) => void;
+}
+
+export function Stepper({ name, value, fills, onStep }: StepperProps) {
+    const styles = useStyles();
+    return (
+        <Row gap={value === undefined ? 8 : 0} fills={fills} style={styles.track}>
+            <IconButton icon={Minus} label={t('less', { name })} onPress={() => onStep(-1)} />
+            {value !== undefined && (
+                <Text variant="strong" maxFontSizeMultiplier={1.3} style={styles.value}>
+                    {value}
+                </Text>
+            )}
+            <IconButton icon={Plus} label={t('moreOf', { name })} onPress={() => onStep(1)} />
+        </Row>
+    );
+}
+
+interface DurationStepperProps {
+    label: string;
+    seconds: number;
+    stepSec?: number;
+    mostSec?: number;
+    onChange: (seconds: number) => void;
+}
+
+export function DurationStepper(props: DurationStepperProps) {
+    const { label, seconds, stepSec = 15, mostSec = LIMITS.restSec, onChange } = props;
+    return (
+        <Row role="group" aria-label={label}>
+            <Text style={fill}>{label}</Text>
+            <Stepper
+                name={label.toLowerCase()}
+                value={formatClock(seconds)}
+                onStep={(step) =>
+                    onChange(Math.min(Math.max(seconds + step * stepSec, 0), mostSec))
+                }
+            />
+        </Row>
+    );
+}
+
+const useStyles = themedStyles((colors) => ({
+    track: { borderRadius: RADIUS.pill, backgroundColor: colors.control },
+    value: {
+        flexGrow: 1,
+        flexShrink: 1,
+        minWidth: 48,
+        textAlign: 'center',
+        fontVariant: ['tabular-nums'],
+    },
+}));

@@ -1,0 +1,52 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import dayjs from 'dayjs';
+import { Platform } from 'react-native';
+
+import { formatDate } from '@/locale/dates';
+import { useScheme } from '@/theme';
+
+import { Button } from '../buttons/button';
+
+export interface MomentInputProps {
+    label: string;
+    mode: 'date' | 'time';
+    /** YYYY-MM-DD for a date, HH:mm for a time. */
+    value: string;
+    onChange: (value: string) => void;
+}
+
+// A day on which no clock changes, so that every time of day exists.
+const ANY_DAY = '2001-01-15';
+
+/** The platform's own date or time picker. */
+export function MomentInput({ label, mode, value, onChange }: MomentInputProps) {
+    const scheme = useScheme();
+    const isDate = mode === 'date';
+    const picker = {
+        mode,
+        value: dayjs(isDate ? `${value}T12:00` : `${ANY_DAY}T${value}`).toDate(),
+        onValueChange: (_event: unknown, picked: Date) =>
+            onChange(dayjs(picked).format(isDate ? 'YYYY-MM-DD' : 'HH:mm')),
+    };
+
+    if (Platform.OS === 'android') {
+        const shown = isDate ? formatDate(value) : value;
+        return (
+            <Button
+                kind="secondary"
+                isCompact
+                label={shown}
+                aria-label={`${label}, ${shown}`}
+                onPress={() => DateTimePickerAndroid.open(picker)}
+            />
+        );
+    }
+    return (
+        <DateTimePicker
+            {...picker}
+            display="compact"
+            themeVariant={scheme}
+            accessibilityLabel={label}
+        />
+    );
+}

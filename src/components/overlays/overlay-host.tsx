@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useOverlays } from '@/stores/overlays';
+
+import { fill } from '../layout/stacks';
+import { Dialog } from './dialog';
+import { Sheet } from './sheet';
+import { Toast } from './toast';
+
+/** Draws sheets, dialogs and toasts over the app. Native modals can't follow one another on iOS. */
+export function OverlayHost({ children }: { children: ReactNode }) {
+    const { sheet, dialog, toast } = useOverlays();
+    const isCovered = sheet !== null || dialog !== null;
+    return (
+        <View style={fill}>
+            <View aria-hidden={isCovered} {...{ inert: isCovered }} style={fill}>
+                {children}
+            </View>
+            {sheet && <Sheet key={sheet.title} {...sheet} />}
+            {dialog && <Dialog {...dialog} />}
+            {toast && <Toast toast={toast} />}
+        </View>
+    );
+}

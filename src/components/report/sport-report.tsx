@@ -1,0 +1,94 @@
+import type { Sport } from '@/domain/exercise';
+import { formatClock, formatTotalDistance } from '@/domain/format';
+import { sumOf } from '@/domain/lists';
+import { distanceUnitOf, formatPace, paceClock } from '@/domain/pace';
+import { roundTo } from '@/domain/units';
+import { isCompleted, type Entry } from '@/domain/workout/model';
+import { lengthsOf } from '@/domain/workout/segments';
+import { analyseSplits } from '@/domain/workout/splits';
+import { segmentsOfSport, segmentTotals } from '@/domain/workout/totals';
+import { t } from '@/locale';
+import { describeSegments } from '@/locale/workouts';
+import { useSettings } from '@/stores/settings';
+
+import { BarChart } from '../charts/bar-chart';
+import { Card, Stat } from '../layout/card';
+import { Row } from '../layout/stacks';
+import { Text } from '../text';
+
+const countLengths = (entries: readonly Entry[]) =>
+    sumOf(entries, (entry) =>
+        lengthsOf(
+            entry,
+            sumOf(entry.segments.filter(isCompleted), (segment) => segment.distanceM),
+        ),
+    );
+
+/** A workout's running or swimming: totals, the splits, and how evenly it went. */
+export function SportReport({ sport, entries }: { sport: Sport; entries: readonly Entry[] }) {
+    const road = useSettings((settings) => settings.distanceUnit);
+    const segments = segmentsOfSport(entries, sport);
+    const description = describeSegments(sport, segments, road);
+    if (!description) return null;
+
+    const { paceUnit, distanceM, movingSec, overallPace, workPace } = segmentTotals(
+        sport,
+        segments,
+        road,
+    );
+    const analysis = analyseSplits(segments, paceUnit);
+    const lengths = sport === 'swim' ? roundTo(countLengths(entries), 1) : 0;
+    const paceStat = (label: string, pace: number | null) => (
+        <Stat key={label} label={label} value={formatPace(pace, paceUnit)} />
+    );
+
+    return (
+        <Card>
+            <Text variant="section">{description}</Text>
+            <Row wraps gap={4}>
+                {distanceM > 0 && (
+                    <Stat
+                        label={t('stat.distance')}
+                        value={formatTotalDistance(distanceM, distanceUnitOf(paceUnit))}
+                    />
+                )}
+                {movingSec > 0 && (
+                    <Stat label={t('stat.movingTime')} value={formatClock(Math.round(movingSec))} />
+                )}
+                {overallPace !== null && paceStat(t('stat.overallPace'), overallPace)}
+                {workPace !== null &&
+                    workPace !== overallPace &&
+                    paceStat(t('stat.workPace'), workPace)}
+                {lengths > 0 && <Stat label={t('stat.lengths')} value={String(lengths)} />}
+            </Row>
+            {analysis && (
+                <>
+                    <BarChart
+                        label={t('report.splits', {
+                            fastest: formatPace(analysis.fastest, paceUnit),
+                            slowest: formatPace(analysis.slowest, paceUnit),
+                        })}
+                        bars={analysis.splits.map(({ pace, isWork }) => ({
+                            value: pace,
+                            isFaint: !isWork,
+                        }))}
+                        isLowerBetter
+                        formatValue={paceClock}
+                        ends={[
+                            t('report.split', { number: 1 }),
+                            t('report.split', { number: analysis.splits.length }),
+                        ]}
+                    />
+                    <Row wraps gap={4}>
+                        {(['fastest', 'slowest', 'firstHalf', 'secondHalf'] as const).map((name) =>
+                            paceStat(t(`stat.${name}`), analysis[name]),
+                        )}
+                        {analysis.byStroke.map(({ stroke, pace }) =>
+                            paceStat(t(`stroke.${stroke}`), pace),
+                        )}
+                    </Row>
+                </>
+            )}
+        </Card>
+    );
+}

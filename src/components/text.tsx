@@ -1,0 +1,30 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { TYPE, useColors, type Colors } from '@/theme';
+
+export interface TextProps extends NativeTextProps {
+    variant?: keyof typeof TYPE;
+    color?: keyof Colors;
+}
+
+// Large type is already readable, and would otherwise push controls off a small screen.
+const LARGEST_SCALE = { title: 1.2, figure: 1.2, section: 1.5, label: 1.3 } as const;
+
+export function Text({ variant = 'body', color = 'text', style, ...props }: TextProps) {
+    const colors = useColors();
+    const scales: Partial<Record<typeof variant, number>> = LARGEST_SCALE;
+    return (
+        <NativeText
+            role={variant === 'title' || variant === 'section' ? 'heading' : undefined}
+            maxFontSizeMultiplier={scales[variant] ?? 2}
+            {...props}
+            style={[TYPE[variant], { color: colors[color] }, style]}
+        />
+    );
+}
+
+export const Caption = (props: TextProps) => <Text variant="caption" color="muted" {...props} />;
+
+export const ErrorText = (props: TextProps) => (
+    <Text variant="caption" color="danger" role="alert" {...props} />
+);

@@ -1,0 +1,43 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { createContext, use } from 'react';
+
+import type { Diary } from '@/db/diary';
+import type { DeviceConnection } from '@/device/sqlite';
+
+import type { ReadCache, RecordJob } from './read-cache';
+
+export interface OpenDiary {
+    diary: Diary<DeviceConnection>;
+    cache: ReadCache;
+}
+
+export const DiaryContext = createContext<OpenDiary | null>(null);
+
+export function useOpenDiary(): OpenDiary {
+    const open = use(DiaryContext);
+    if (!open) throw new Error('The diary is used before it is open.');
+    return open;
+}
+
+export const useDiary = () => useOpenDiary().diary;
+
+/** Reads with a function from `records` and stays current. Screens out of view wait their turn. */
+export function useRead<Args extends unknown[], Result>(
+    job: RecordJob<Args, Result>,
+    ...args: Args
+) {
+    const { cache } = useOpenDiary();
+    const subscribed = useIsFocused();
+    return useQuery(
+        { ...cache.optionsFor(job, args), subscribed, placeholderData: keepPreviousData },
+        cache.client,
+    );
+}
+
+/** Gives a function that runs a job from `records` in one transaction. It rejects on failure. */
+export function useWrite() {
+    const diary = useDiary();
+    return <Args extends unknown[], Result>(job: RecordJob<Args, Result>, ...args: Args) =>
+        diary.write((db) => job(db, ...args));
+}
