@@ -1,0 +1,1 @@
+export { LoggerScreen as default } from '@/screens/logger';

@@ -1,0 +1,61 @@
+import { StyleSheet, Text, View } from 'react-native';
+
+import { TYPE } from '@/theme';
+
+const UNIT_SIZE = 12;
+const SMALLEST_SIZE = 12;
+
+// Widths of a bold tabular digit, and of a colon or point, as a share of the font size.
+const emsOf = (text: string) => text.length * 0.64 - (text.match(/[.,:]/g)?.length ?? 0) * 0.3;
+
+export interface FigureProps {
+    number: string;
+    unit?: string;
+    prefix?: string;
+    color: string;
+    /** The room it has. The number shrinks to fit, as browsers have no adjustsFontSizeToFit. */
+    width: number;
+    largest?: number;
+    isLight?: boolean;
+}
+
+/** A large number with its smaller unit. */
+export function Figure(props: FigureProps) {
+    const { number, unit = '', prefix = '', color, width, isLight } = props;
+    const { largest = Math.min(TYPE.figure.fontSize, width / 3.2) } = props;
+    // A long unit, such as /100 yd, wraps below the number in a narrow column.
+    const affixes = (prefix + (unit.length > 4 ? '' : unit)).length * UNIT_SIZE * 0.62;
+    const fitting = (width - affixes - 8) / (emsOf(number) || 1);
+    const fontSize = Math.max(SMALLEST_SIZE, Math.min(largest, fitting));
+    const small = (text: string) =>
+        text !== '' && (
+            <Text allowFontScaling={false} style={[styles.unit, { color }]}>
+                {text}
+            </Text>
+        );
+
+    return (
+        <View style={styles.figure}>
+            {small(prefix)}
+            <Text
+                allowFontScaling={false}
+                numberOfLines={1}
+                style={[TYPE.figure, { color, fontSize }, isLight && styles.light]}
+            >
+                {number}
+            </Text>
+            {small(unit)}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    figure: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'baseline',
+        justifyContent: 'center',
+    },
+    unit: { fontSize: UNIT_SIZE, fontWeight: '600' },
+    light: { fontWeight: '400' },
+});

@@ -1,0 +1,69 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Row } from '@/components/layout/stacks';
+import { Text } from '@/components/text';
+import type { ExerciseType } from '@/domain/exercise';
+import { formatClock, formatTotalDistance, formatVolume } from '@/domain/format';
+import { distanceUnitOf, formatPace } from '@/domain/pace';
+import type { Units } from '@/domain/units';
+import { findRow } from '@/domain/workout/edit';
+import type { Entry } from '@/domain/workout/model';
+import { segmentsOfSport, trainingTotals } from '@/domain/workout/totals';
+import { t } from '@/locale';
+import { useSettings } from '@/stores/settings';
+
+import { useLoggerState } from './state/context';
+
+function figuresFor(type: ExerciseType, entries: Entry[], units: Units): [string, string][] {
+    const totals = trainingTotals(entries, units.distanceUnit);
+    if (type === 'strength') {
+        return [
+            [t('stat.sets'), String(totals.setCount)],
+            [t('stat.volume'), formatVolume(totals.volumeKg, units.weightUnit)],
+        ];
+    }
+    const { distanceM, movingSec, overallPace, workPace, paceUnit } = totals[type];
+    const figures: [string, string][] = [
+        [t('stat.distance'), formatTotalDistance(distanceM, distanceUnitOf(paceUnit))],
+        [t('logger:moving'), formatClock(Math.round(movingSec))],
+        [t('stat.overallPace'), formatPace(overallPace, paceUnit)],
+    ];
+    const isAllWork = segmentsOfSport(entries, type).every(({ kind }) => kind === 'work');
+    return isAllWork ? figures : [...figures, [t('stat.workPace'), formatPace(workPace, paceUnit)]];
+}
+
+/** The workout's totals in the sport of the active row, recomputed on every key. */
+export function LiveTotals() {
+    const settings = useSettings();
+    const { entries, type } = useLoggerState(({ workout, activeRowId }) => ({
+        entries: workout.entries,
+        type: findRow(workout, activeRowId)?.entry.exercise.type ?? workout.type,
+    }));
+    const figures = figuresFor(type, entries, settings);
+    return (
+        <Row gap={4} testID="totals" style={styles.row}>
+            {figures.map(([label, value]) => (
+                <View key={label} accessible style={styles.figure}>
+                    <Text variant="label" color="onAccent" style={styles.label}>
+                        {label}
+                    </Text>
+                    <Text
+                        color="onAccent"
+                        maxFontSizeMultiplier={1.1}
+                        style={[styles.value, figures.length > 3 && styles.crowded]}
+                    >
+                        {value}
+                    </Text>
+                </View>
+            ))}
+        </Row>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { paddingLeft: 4 },
+    figure: { flexGrow: 1 },
+    label: { fontWeight: '500' },
+    value: { fontSize: 20, lineHeight: 24, fontWeight: '700', fontVariant: ['tabular-nums'] },
+    crowded: { fontSize: 14 },
+});

@@ -1,0 +1,39 @@
+import { SplashScreen, Stack } from 'expo-router';
+import { useEffect } from 'react';
+
+import { OverlayHost } from '@/components/overlays/overlay-host';
+import { DiaryContext } from '@/hooks/use-diary';
+import { useIdMirrors } from '@/hooks/use-id-mirrors';
+import { launch, useLaunch } from '@/hooks/use-launch';
+import { useRestAlarm } from '@/hooks/use-rest-alarm';
+
+import { AppFrame } from './app-frame';
+import { LaunchFailedScreen, OtherTabScreen } from './launch-screens';
+
+SplashScreen.preventAutoHideAsync();
+
+function Navigator() {
+    useIdMirrors();
+    useRestAlarm();
+    return <Stack screenOptions={{ headerShown: false }} />;
+}
+
+export function AppShell() {
+    const state = useLaunch();
+    useEffect(() => {
+        if (state.status === 'opening') launch();
+        else SplashScreen.hideAsync();
+    }, [state.status]);
+
+    return (
+        <AppFrame>
+            <DiaryContext value={state.status === 'open' ? state.open : null}>
+                <OverlayHost>
+                    {state.status === 'open' && <Navigator />}
+                    {state.status === 'waitingForOtherTab' && <OtherTabScreen />}
+                    {state.status === 'failed' && <LaunchFailedScreen error={state.error} />}
+                </OverlayHost>
+            </DiaryContext>
+        </AppFrame>
+    );
+}
