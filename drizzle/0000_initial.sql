@@ -4,6 +4,7 @@ CREATE TABLE `AppMeta` (
 	`guideRevision` text,
 	`lastZipPath` text,
 	`lastZipAt` text,
+	`pendingSettings` text,
 	CONSTRAINT "AppMeta_single_row" CHECK("id" = 1)
 );
 --> statement-breakpoint

@@ -2,7 +2,7 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 export type SqlValue = string | number | null;
 
-/** One open SQLite database: expo-sqlite in the app, sql.js in tests and benchmarks. */
+/** One open SQLite database: expo-sqlite in the app, a stand-in for it in tests and benchmarks. */
 export interface Connection {
     /** Runs one statement and gives its rows as arrays. */
     query(sql: string, params?: SqlValue[]): Promise<SqlValue[][]>;

@@ -37,5 +37,7 @@ export async function migrate(connection: Connection, migrations: string[][] = r
             if (broken.length > 0) throw new Refusal(t('errors.brokenLinks'));
         });
     }
+    // Lays the schema out as a backup has it, so that rescue knows the root pages of either.
+    if (version === 0) await connection.query('vacuum');
     await connection.query('pragma foreign_keys = on');
 }

@@ -10,6 +10,8 @@ export const appMeta = sqliteTable(
         guideRevision: text(),
         lastZipPath: text(),
         lastZipAt: text(),
+        /** A restored backup's settings, until they have reached the key-value store. */
+        pendingSettings: text({ mode: 'json' }),
     },
     () => [check('AppMeta_single_row', sql`"id" = 1`)],
 );
