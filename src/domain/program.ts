@@ -1,5 +1,6 @@
 import type { Instant } from './dates';
-import type { ExerciseBrief, Sport } from './exercise';
+import type { ExerciseBrief, ExerciseType, Sport } from './exercise';
+import { LIMITS } from './limits';
 import { paceUnitFor } from './pace';
 import type { DistanceUnit, PoolUnit } from './units';
 
@@ -99,4 +100,45 @@ export function defaultPrescription(
         return { ...base, sets: 8, distance: 100, distanceUnit: poolUnit, restSetSec: 20 };
     }
     return isTimed ? { ...base, durationSec: 30 } : { ...base, repsMin: 8, repsMax: 12 };
+}
+
+export function changeExercises(
+    program: Program,
+    dayId: string,
+    change: (exercises: PlannedItem[]) => PlannedItem[],
+): Program {
+    const changed = changeDay(program, dayId, (day) => ({
+        ...day,
+        exercises: change(day.exercises),
+    }));
+    return { ...changed, kind: kindOf(changed) };
+}
+
+export const changeItem = (program: Program, dayId: string, item: PlannedItem) =>
+    changeExercises(program, dayId, (items) =>
+        items.map((old) => (old.id === item.id ? item : old)),
+    );
+
+/** Swaps the exercise, and keeps the targets where they still make sense. */
+export function replaceExercise(old: PlannedItem, chosen: PlannedItem): PlannedItem {
+    const [from, to] = [old.exercise, chosen.exercise];
+    const fits = from.type === to.type && from.isTimed === to.isTimed;
+    return { ...chosen, id: old.id, prescription: (fits ? old : chosen).prescription };
+}
+
+export const mostSets = (type: ExerciseType) =>
+    type === 'strength' ? LIMITS.plannedSets : LIMITS.repeatsPerBlock;
+
+/** The rules between a prescription's fields, for the editor and the importer alike. */
+export function prescriptionFault(type: ExerciseType, plan: Prescription) {
+    const { repsMin, repsMax, distance, durationSec } = plan;
+    if (type !== 'strength') {
+        return distance || durationSec
+            ? null
+            : ({ field: 'distance', code: 'needsAmount' } as const);
+    }
+    if (repsMin === null || repsMax === null) {
+        return durationSec ? null : ({ field: 'repsMin', code: 'needsEffort' } as const);
+    }
+    return repsMin > repsMax ? ({ field: 'repsMin', code: 'rangeBackwards' } as const) : null;
 }

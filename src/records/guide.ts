@@ -1,10 +1,7 @@
-import { GUIDE } from '@/content/guide';
+import { GUIDE, GUIDE_REVISION } from '@/content/guide';
 import type { Db } from '@/db/connection';
 import { appMeta, exercises } from '@/db/schema';
 import { upsert } from '@/db/upsert';
-
-/** Raise this whenever the guide's content changes, so that existing diaries get the new text. */
-const GUIDE_REVISION = '1';
 
 export async function isGuideCurrent(db: Db): Promise<boolean> {
     const meta = await db.select({ revision: appMeta.guideRevision }).from(appMeta).get();
@@ -13,14 +10,7 @@ export async function isGuideCurrent(db: Db): Promise<boolean> {
 
 /** Writes the built-in exercises, leaving the user's notes and videos on them alone. */
 export async function installGuide(db: Db): Promise<void> {
-    const rows = GUIDE.map((exercise) => ({
-        isRun: false,
-        isTimed: false,
-        defaultKind: 'work' as const,
-        defaultStroke: null,
-        ...exercise,
-        isCustom: false,
-    }));
+    const rows = GUIDE.map((exercise) => ({ ...exercise, isCustom: false }));
     await upsert(db, exercises, rows);
     await db.update(appMeta).set({ guideRevision: GUIDE_REVISION });
 }

@@ -1,53 +1,29 @@
+// The guide is model-written, and the app says so wherever it shows the text.
+import { CARDIO } from './cardio';
+import { CORE } from './core';
 import type { GuideExercise } from './guide-exercise';
+import { LEGS } from './legs';
+import { PULL } from './pull';
+import { PUSH } from './push';
+import { SWIMS } from './swims';
+
+/** Raise this whenever the guide changes, so that existing diaries get the new text. */
+export const GUIDE_REVISION = '1';
+
+export const GUIDE: readonly GuideExercise[] = [
+    ...LEGS,
+    ...PUSH,
+    ...PULL,
+    ...CORE,
+    ...CARDIO,
+    ...SWIMS,
+];
 
 /** What a free cardio or swim session opens with. */
 export const FREE_SESSION_EXERCISE = { cardio: 'run', swim: 'swim' } as const;
 
-export const GUIDE: readonly GuideExercise[] = [
-    {
-        id: 'squat',
-        name: 'Squat',
-        type: 'strength',
-        muscleGroups: ['quads', 'glutes'],
-        technique:
-            'Rest the bar on your upper back and brace. Sit down between your heels until your hips reach knee height, then drive up.',
-        mistakes: 'Heels lifting. Knees falling inwards. Hips rising before the chest.',
-    },
-    {
-        id: 'bench-press',
-        name: 'Bench press',
-        type: 'strength',
-        muscleGroups: ['chest', 'triceps'],
-        technique:
-            'Pull your shoulder blades together and plant your feet. Lower the bar to your breastbone, then press it back over your shoulders.',
-        mistakes: 'Bouncing the bar. Elbows flared straight out. Hips leaving the bench.',
-    },
-    {
-        id: 'plank',
-        name: 'Plank',
-        type: 'strength',
-        isTimed: true,
-        muscleGroups: ['core'],
-        technique: 'On forearms and toes, hold one line from head to heels and keep breathing.',
-        mistakes: 'Hips sagging. Holding the breath.',
-    },
-    {
-        id: 'run',
-        name: 'Run',
-        type: 'cardio',
-        isRun: true,
-        muscleGroups: ['quads', 'calves'],
-        technique: 'Run tall with loose shoulders and short, quick steps that land under you.',
-        mistakes: 'Starting too fast. Reaching ahead with the heel.',
-    },
-    {
-        id: 'swim',
-        name: 'Swim',
-        type: 'swim',
-        defaultStroke: 'freestyle',
-        muscleGroups: ['fullBody'],
-        technique:
-            'Lie long and level, breathe out under water and leave each wall in a streamline.',
-        mistakes: 'Holding the breath. Lifting the head so that the legs sink.',
-    },
-];
+export function guideExercise(id: string): GuideExercise {
+    const exercise = GUIDE.find((known) => known.id === id);
+    if (!exercise) throw new Error(`The guide has no exercise "${id}".`);
+    return exercise;
+}
