@@ -1,4 +1,4 @@
-import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { backupDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import type { Connection, SqlValue } from '@/db/connection';
 
@@ -29,3 +29,7 @@ export async function openConnection(name: string, directory?: string): Promise<
     // On Android a shared handle dies with whichever wrapper is collected first.
     return connectionOver(await openDatabaseAsync(name, { useNewConnection: true }, directory));
 }
+
+/** Replaces a database's contents in one transaction: interrupted, it is wholly old or wholly new. */
+export const copyDatabase = (from: DeviceConnection, to: DeviceConnection) =>
+    backupDatabaseAsync({ sourceDatabase: from.handle, destDatabase: to.handle });

@@ -1,0 +1,30 @@
+/** A file that the user chose. On a phone it is a copy in the cache. */
+export interface PickedFile {
+    name: string;
+    size: number;
+    uri: string;
+    /** Only in a browser. */
+    blob?: Blob;
+}
+
+/** The app's own files. Paths are relative and use slashes; missing folders are made as needed. */
+export interface FileStore {
+    /** Null for a file that is not there. */
+    sizeOf(path: string): Promise<number | null>;
+    /** The names in a folder, which need not exist. */
+    list(folder: string): Promise<string[]>;
+    readText(path: string): Promise<string>;
+    write(path: string, content: string | Uint8Array<ArrayBuffer>): Promise<void>;
+    /** These two touch only the start of a file, however large it is. */
+    readStart(path: string, length: number): Promise<Uint8Array<ArrayBuffer>>;
+    overwriteStart(path: string, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
+    copy(from: string, to: string): Promise<void>;
+    move(from: string, to: string): Promise<void>;
+    /** Takes a picked file into the app's files. */
+    adopt(picked: PickedFile, to: string): Promise<void>;
+    /** Removes a file, or a folder with all that is in it. A missing one is no error. */
+    remove(path: string): Promise<void>;
+    freeBytes(): Promise<number>;
+    /** An address that the video player and the share sheet can read. */
+    uriOf(path: string): Promise<string>;
+}

@@ -1,0 +1,55 @@
+import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
+
+import type { FileStore } from './file-store';
+
+// Documents, not the cache, which the system may empty at any time.
+const fileAt = (path: string) => new File(Paths.document, path);
+const folderAt = (path: string) => new Directory(Paths.document, path);
+
+function destination(path: string): File {
+    const file = fileAt(path);
+    file.parentDirectory.create({ intermediates: true, idempotent: true });
+    return file;
+}
+
+function withHandle<T>(path: string, mode: FileMode, work: (handle: FileHandle) => T): T {
+    const handle = fileAt(path).open(mode);
+    try {
+        return work(handle);
+    } finally {
+        handle.close();
+    }
+}
+
+/** SQLite and the ZIP library take plain paths, and decode no percent signs. */
+export const nativePathOf = (path: string) =>
+    decodeURIComponent(fileAt(path).uri.replace(/^file:\/\//, ''));
+
+/** As `nativePathOf`, for a file that a library is about to write. */
+export function nativeDestination(path: string): string {
+    destination(path);
+    return nativePathOf(path);
+}
+
+export const files: FileStore = {
+    sizeOf: async (path) => (fileAt(path).exists ? fileAt(path).size : null),
+    async list(path) {
+        const folder = folderAt(path);
+        return folder.exists ? folder.list().map(({ name }) => name) : [];
+    },
+    readText: async (path) => fileAt(path).text(),
+    write: async (path, content) => destination(path).write(content),
+    readStart: async (path, length) =>
+        withHandle(path, FileMode.ReadOnly, (handle) => handle.readBytes(length)),
+    overwriteStart: async (path, bytes) =>
+        withHandle(path, FileMode.ReadWrite, (handle) => handle.writeBytes(bytes)),
+    copy: async (from, to) => fileAt(from).copy(destination(to), { overwrite: true }),
+    move: async (from, to) => fileAt(from).move(destination(to), { overwrite: true }),
+    adopt: async ({ uri }, to) => new File(uri).move(destination(to), { overwrite: true }),
+    async remove(path) {
+        if (folderAt(path).exists) folderAt(path).delete();
+        else if (fileAt(path).exists) fileAt(path).delete();
+    },
+    freeBytes: async () => Paths.availableDiskSpace,
+    uriOf: async (path) => fileAt(path).uri,
+};

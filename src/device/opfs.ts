@@ -1,0 +1,57 @@
+// The browser's private file system. Only the .web files use this.
+
+const isMissing = (error: unknown) =>
+    error instanceof DOMException && error.name === 'NotFoundError';
+
+export async function unlessMissing<T>(work: Promise<T>): Promise<T | null> {
+    try {
+        return await work;
+    } catch (error) {
+        if (isMissing(error)) return null;
+        throw error;
+    }
+}
+
+export async function folderAt(path: string, create = false): Promise<FileSystemDirectoryHandle> {
+    let folder = await navigator.storage.getDirectory();
+    for (const name of path.split('/').filter(Boolean)) {
+        folder = await folder.getDirectoryHandle(name, { create });
+    }
+    return folder;
+}
+
+export function splitPath(path: string) {
+    const slash = path.lastIndexOf('/');
+    return { folder: path.slice(0, slash + 1), name: path.slice(slash + 1) };
+}
+
+async function handleAt(path: string, create: boolean) {
+    const { folder, name } = splitPath(path);
+    return (await folderAt(folder, create)).getFileHandle(name, { create });
+}
+
+export const blobAt = async (path: string) => (await handleAt(path, false)).getFile();
+
+export const bytesOf = async (blob: Blob) => new Uint8Array(await blob.arrayBuffer());
+
+export async function writeAt(path: string, content: BlobPart, keepExistingData = false) {
+    const stream = await (await handleAt(path, true)).createWritable({ keepExistingData });
+    await stream.write(content);
+    await stream.close();
+}
+
+/** Every file in a folder and below it, with its path from that folder. */
+export async function filesBelow(path: string): Promise<{ path: string; blob: Blob }[]> {
+    const found = [];
+    for await (const handle of (await folderAt(path)).values()) {
+        const below = `${path}/${handle.name}`;
+        const inside =
+            handle.kind === 'file'
+                ? [{ path: '', blob: await blobAt(below) }]
+                : await filesBelow(below);
+        for (const file of inside) {
+            found.push({ ...file, path: [handle.name, file.path].filter(Boolean).join('/') });
+        }
+    }
+    return found;
+}

@@ -1,0 +1,26 @@
+import { BEST_SPEED, listContents, NO_COMPRESSION, unzip, zip } from 'react-native-zip-archive';
+
+import { files, nativeDestination, nativePathOf } from './files';
+
+export interface ZipEntry {
+    path: string;
+    size: number;
+}
+
+/** Zips what is in a folder. Videos are compressed already, so a ZIP with them only stores. */
+export async function zipFolder(folder: string, zipPath: string, compresses: boolean) {
+    // On Android the library adds to a ZIP that exists, which would leak its old entries.
+    await files.remove(zipPath);
+    const level = compresses ? BEST_SPEED : NO_COMPRESSION;
+    await zip(nativePathOf(folder), nativeDestination(zipPath), level);
+}
+
+/** Reads the table of contents without unpacking anything. Folders are left out. */
+export async function listZip(zipPath: string): Promise<ZipEntry[]> {
+    const entries = await listContents(nativePathOf(zipPath));
+    return entries.filter(({ isDirectory }) => !isDirectory);
+}
+
+export async function unzipEntries(zipPath: string, folder: string, paths: string[]) {
+    await unzip(nativePathOf(zipPath), nativeDestination(folder), paths);
+}
