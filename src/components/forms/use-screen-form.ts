@@ -8,8 +8,8 @@ import { useLeaveGuard } from '@/hooks/use-leave-guard';
 interface ScreenForm<Values extends FieldValues, Output> {
     schema: z.ZodMiniType<Output, Values>;
     defaultValues: DefaultValues<Values>;
-    /** When it rejects, the error is shown and the form keeps what was typed. */
-    onSave: (values: Output) => unknown;
+    /** If it rejects, or resolves to false, the form stays open with what was typed. */
+    onSave: (values: Output) => Promise<unknown>;
 }
 
 /** A form that fills a screen: it saves, then goes back, and asks before typing is lost. */
@@ -17,17 +17,16 @@ export function useScreenForm<Values extends FieldValues, Output>(
     options: ScreenForm<Values, Output>,
 ) {
     const { schema, defaultValues, onSave } = options;
-    const form = useForm<Values, unknown, Output>({
+    const { control, handleSubmit, setError } = useForm<Values, unknown, Output>({
         resolver: standardSchemaResolver(schema),
         defaultValues,
     });
-    const { isDirty } = useFormState({ control: form.control });
+    const { isDirty } = useFormState({ control });
     const leave = useLeaveGuard(isDirty);
     const [save, isSaving] = useAction(() =>
-        form.handleSubmit(async (values) => {
-            await onSave(values);
-            leave();
+        handleSubmit(async (values) => {
+            if ((await onSave(values)) !== false) leave();
         })(),
     );
-    return { form, control: form.control, save, isSaving, leave };
+    return { control, setError, save, isSaving, leave };
 }

@@ -58,17 +58,17 @@ export async function saveProgram(db: Db, program: Program): Promise<void> {
 
 export type NewProgram = Omit<Program, 'id' | 'isActive' | 'nextDayIndex'>;
 
-/** Stores a copy under fresh ids and gives its id. A user's first program becomes active. */
-export async function addProgram(db: Db, program: NewProgram): Promise<string> {
-    const id = newId();
+/** Stores a copy under fresh ids. It becomes the active program if there is none. */
+export async function addProgram(db: Db, program: NewProgram): Promise<Program> {
     const days = program.days.map((day) => ({
         ...day,
         id: newId(),
         exercises: day.exercises.map((item) => ({ ...item, id: newId() })),
     }));
-    const isActive = (await db.$count(programs)) === 0;
-    await saveProgram(db, { ...program, id, days, isActive, nextDayIndex: 0 });
-    return id;
+    const isActive = (await db.$count(programs, eq(programs.isActive, true))) === 0;
+    const added = { ...program, id: newId(), days, isActive, nextDayIndex: 0 };
+    await saveProgram(db, added);
+    return added;
 }
 
 /** Edits the program as it is stored now, so that quick edits never undo one another. */

@@ -1,0 +1,13 @@
+import { LOCATIONS, type DayLocation } from '@/domain/program';
+import { t } from '@/locale';
+
+import { ChipChoice, type ChoiceProps } from './buttons/chips';
+
+export const LocationChoice = (props: Pick<ChoiceProps<DayLocation>, 'value' | 'onChange'>) => (
+    <ChipChoice
+        label={t('programs:day.location')}
+        options={LOCATIONS}
+        labelOf={(location) => t(`location.${location}`)}
+        {...props}
+    />
+);

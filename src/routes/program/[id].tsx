@@ -1,0 +1,1 @@
+export { ProgramEditorScreen as default } from '@/screens/program-editor';

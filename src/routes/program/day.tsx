@@ -1,0 +1,1 @@
+export { ProgramDayScreen as default } from '@/screens/program-editor/day-form';

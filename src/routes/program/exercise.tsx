@@ -1,0 +1,1 @@
+export { PlannedExerciseScreen as default } from '@/screens/program-editor/item-form';

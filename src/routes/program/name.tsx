@@ -1,0 +1,1 @@
+export { ProgramNameScreen as default } from '@/screens/program-editor/name-form';

@@ -1,0 +1,105 @@
+import { useState } from 'react';
+
+import { Button } from '@/components/buttons/button';
+import { ChipChoice } from '@/components/buttons/chips';
+import { Screen } from '@/components/layout/screen';
+import { Column } from '@/components/layout/stacks';
+import { LocationChoice } from '@/components/location-choice';
+import { Text } from '@/components/text';
+import { GOALS, suggestDays, type Goal } from '@/content/templates/suggestions';
+import { kindOf, type DayLocation, type ProgramDay } from '@/domain/program';
+import { goBack } from '@/hooks/go-back';
+import { useAction } from '@/hooks/use-action';
+import { useLeaveGuard } from '@/hooks/use-leave-guard';
+import { t } from '@/locale';
+
+import { BuilderDays } from './builder-days';
+import { useCreateProgram } from './use-create-program';
+
+const STEPS = ['goal', 'days', 'location', 'exercises'] as const;
+const DAYS_PER_WEEK = [2, 3, 4, 5, 6];
+
+interface Answers {
+    goal: Goal;
+    dayCount: number;
+    location: DayLocation;
+    /** Null until the user changes the suggestion. */
+    days: ProgramDay[] | null;
+}
+
+export function BuilderScreen() {
+    const [stepIndex, setStepIndex] = useState(0);
+    const [answers, setAnswers] = useState<Answers>({
+        goal: 'strength',
+        dayCount: 3,
+        location: 'gym',
+        days: null,
+    });
+    const { goal, dayCount, location } = answers;
+    const answer = (changes: Partial<Answers>) =>
+        setAnswers({ ...answers, days: null, ...changes });
+    const days = answers.days ?? suggestDays(goal, dayCount, location);
+    const step = STEPS[stepIndex] ?? 'goal';
+
+    const leave = useLeaveGuard(answers.days !== null);
+    const createProgram = useCreateProgram();
+    const [save, isSaving] = useAction(async () => {
+        const kind = kindOf({ days, kind: 'strength' });
+        await createProgram({
+            name: t(`programs:builder.goal.${goal}`),
+            kind,
+            source: 'builder',
+            days,
+        });
+        leave();
+    });
+
+    return (
+        <Screen
+            title={t('programs:builder.step', { step: stepIndex + 1, steps: STEPS.length })}
+            onBack={stepIndex === 0 ? goBack : () => setStepIndex(stepIndex - 1)}
+            footer={
+                step === 'exercises' ? (
+                    <Button label={t('programs:builder.create')} isBusy={isSaving} onPress={save} />
+                ) : (
+                    <Button
+                        label={t('programs:builder.continue')}
+                        onPress={() => setStepIndex(stepIndex + 1)}
+                    />
+                )
+            }
+        >
+            <Column>
+                <Text variant="title">{t(`programs:builder.${step}.title`)}</Text>
+                <Text color="muted">{t(`programs:builder.${step}.advice`)}</Text>
+            </Column>
+            {step === 'goal' && (
+                <ChipChoice
+                    label={t('programs:builder.goal.label')}
+                    options={GOALS}
+                    labelOf={(option) => t(`programs:builder.goal.${option}`)}
+                    value={goal}
+                    onChange={(chosen) => answer({ goal: chosen })}
+                />
+            )}
+            {step === 'days' && (
+                <ChipChoice
+                    label={t('programs:builder.days.label')}
+                    options={DAYS_PER_WEEK}
+                    labelOf={String}
+                    value={dayCount}
+                    onChange={(chosen) => answer({ dayCount: chosen })}
+                />
+            )}
+            {step === 'location' && (
+                <LocationChoice
+                    value={location}
+                    onChange={(chosen) => answer({ location: chosen })}
+                />
+            )}
+            {step === 'exercises' && (
+                <BuilderDays days={days} onChange={(changed) => answer({ days: changed })} />
+            )}
+        </Screen>
+    );
+}

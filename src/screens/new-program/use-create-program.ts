@@ -1,0 +1,14 @@
+import { toInstant } from '@/domain/dates';
+import { useWrite } from '@/hooks/use-diary';
+import { t } from '@/locale';
+import { addProgram, type NewProgram } from '@/records/programs/write';
+import { showToast } from '@/stores/overlays';
+
+export function useCreateProgram() {
+    const write = useWrite();
+    return async ({ name, kind, source, days }: Omit<NewProgram, 'createdAt'>) => {
+        const createdAt = toInstant(Date.now());
+        const { isActive } = await write(addProgram, { name, kind, source, days, createdAt });
+        showToast(t(isActive ? 'programs:created' : 'programs:added', { name }));
+    };
+}

@@ -1,0 +1,122 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useWatch } from 'react-hook-form';
+
+import { FormField } from '@/components/forms/form-field';
+import { FormScreen } from '@/components/forms/form-screen';
+import { useScreenForm } from '@/components/forms/use-screen-form';
+import { Row } from '@/components/layout/stacks';
+import { LoadedScreen, NotFoundScreen } from '@/components/layout/states';
+import { paceSuffix } from '@/domain/pace';
+import { changeItem, plannedPaceUnit, type PlannedItem } from '@/domain/program';
+import { valueOf } from '@/domain/typing/reading';
+import { t } from '@/locale';
+import { useSettings } from '@/stores/settings';
+
+import { prescriptionSchema, prescriptionTexts, readPlannedDistance } from './prescription-rules';
+import { useProgram } from './use-program';
+
+function ItemForm({
+    item,
+    onSave,
+}: {
+    item: PlannedItem;
+    onSave: (item: PlannedItem) => Promise<void>;
+}) {
+    const settings = useSettings();
+    const { type, name } = item.exercise;
+    const planned = item.prescription.distanceUnit;
+    const road = planned === 'km' || planned === 'mi' ? planned : settings.distanceUnit;
+    const usualUnit = type === 'swim' ? (planned ?? settings.poolUnit) : road;
+    const form = useScreenForm({
+        schema: prescriptionSchema(type, usualUnit),
+        defaultValues: prescriptionTexts(item.prescription),
+        onSave: (prescription) => onSave({ ...item, prescription }),
+    });
+    const { control } = form;
+    const distance = useWatch({ control, name: 'distance' });
+    const unit = valueOf(readPlannedDistance(distance, type, usualUnit))?.unit ?? usualUnit;
+    const count = { control, inputMode: 'numeric', selectTextOnFocus: true } as const;
+    // Times and units need a colon and letters, which number pads lack.
+    const text = {
+        control,
+        autoCapitalize: 'none',
+        autoCorrect: false,
+        selectTextOnFocus: true,
+    } as const;
+    const time = { ...text, help: t('programs:item.timeHelp') };
+
+    return (
+        <FormScreen title={name} form={form}>
+            {type === 'strength' ? (
+                <>
+                    <Row>
+                        <FormField {...count} fills name="sets" label={t('programs:item.sets')} />
+                        <FormField
+                            {...count}
+                            fills
+                            name="repsMin"
+                            label={t('programs:item.repsMin')}
+                        />
+                        <FormField
+                            {...count}
+                            fills
+                            name="repsMax"
+                            label={t('programs:item.repsMax')}
+                        />
+                    </Row>
+                    <FormField
+                        {...text}
+                        name="durationSec"
+                        label={t('programs:item.time')}
+                        help={t('programs:item.timedHelp')}
+                    />
+                    <FormField {...time} name="restSetSec" label={t('restSetSec')} />
+                </>
+            ) : (
+                <>
+                    <FormField {...count} name="sets" label={t('programs:item.repeats')} />
+                    <Row>
+                        <FormField
+                            {...text}
+                            fills
+                            name="distance"
+                            label={t('programs:item.distance')}
+                            help={t(`programs:item.distanceHelp.${type}`)}
+                        />
+                        <FormField
+                            {...text}
+                            fills
+                            name="durationSec"
+                            label={t('programs:item.duration')}
+                            help={t('programs:item.durationHelp')}
+                        />
+                    </Row>
+                    <FormField
+                        {...text}
+                        name="targetPaceSec"
+                        label={t('programs:item.targetPace')}
+                        help={t('programs:item.paceHelp', {
+                            unit: paceSuffix(plannedPaceUnit(type, unit)),
+                        })}
+                    />
+                    <FormField {...time} name="restSetSec" label={t('programs:item.restRepeat')} />
+                </>
+            )}
+            <FormField {...time} name="restAfterSec" label={t('restAfterSec')} />
+        </FormScreen>
+    );
+}
+
+export function PlannedExerciseScreen() {
+    const { dayId, itemId } = useLocalSearchParams<{ dayId: string; itemId: string }>();
+    const { query, edit } = useProgram();
+    const save = (item: PlannedItem) => edit((stored) => changeItem(stored, dayId, item));
+    return (
+        <LoadedScreen query={query}>
+            {({ days }) => {
+                const item = days.flatMap((day) => day.exercises).find(({ id }) => id === itemId);
+                return item ? <ItemForm item={item} onSave={save} /> : <NotFoundScreen />;
+            }}
+        </LoadedScreen>
+    );
+}

@@ -1,0 +1,80 @@
+import { router } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Copy from 'lucide-react-native/icons/copy';
+import Share from 'lucide-react-native/icons/share';
+import Trash from 'lucide-react-native/icons/trash';
+import { StyleSheet } from 'react-native';
+
+import { OptionsButton } from '@/components/buttons/options-button';
+import { Badge, Card } from '@/components/layout/card';
+import { ListRow } from '@/components/layout/list-row';
+import { Column, Row } from '@/components/layout/stacks';
+import { openMenu } from '@/components/overlays/menu';
+import { toInstant } from '@/domain/dates';
+import { LIMITS } from '@/domain/limits';
+import type { Program } from '@/domain/program';
+import { useWrite } from '@/hooks/use-diary';
+import { t } from '@/locale';
+import { describeProgram } from '@/locale/programs';
+import { joinFacts } from '@/locale/workouts';
+import { activateProgram, addProgram, deleteProgram } from '@/records/programs/write';
+import { confirmDanger } from '@/stores/overlays';
+
+export function ProgramCard({ program }: { program: Program }) {
+    const write = useWrite();
+    const { id, name, isActive, days, nextDayIndex } = program;
+    const nextDay = isActive && days[nextDayIndex];
+
+    const duplicate = () =>
+        write(addProgram, {
+            ...program,
+            name: t('programs:copyOf', { name }).slice(0, LIMITS.nameLength),
+            createdAt: toInstant(Date.now()),
+        });
+
+    async function remove() {
+        const title = t('programs:confirmDelete.title', { name });
+        if (await confirmDanger(title, t('programs:confirmDelete.message'), t('delete'))) {
+            await write(deleteProgram, id);
+        }
+    }
+
+    const openOptions = () =>
+        openMenu(name, [
+            !isActive && {
+                label: t('programs:setActive'),
+                icon: CircleCheck,
+                onPress: () => write(activateProgram, id),
+            },
+            { label: t('duplicate'), icon: Copy, onPress: duplicate },
+            {
+                label: t('programs:export'),
+                icon: Share,
+                onPress: () => router.navigate({ pathname: '/program/export', params: { id } }),
+            },
+            { label: t('delete'), icon: Trash, isDanger: true, onPress: remove },
+        ]);
+
+    return (
+        <Card testID="program" style={styles.card}>
+            <Row gap={0}>
+                <Column fills>
+                    <ListRow
+                        label={name}
+                        detail={joinFacts([
+                            describeProgram(program),
+                            nextDay && t('programs:nextDay', { title: nextDay.title }),
+                        ])}
+                        trailing={isActive ? <Badge label={t('programs:active')} /> : null}
+                        onPress={() => router.navigate(`/program/${id}`)}
+                    />
+                </Column>
+                <OptionsButton name={name} onPress={openOptions} />
+            </Row>
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { marginBottom: 12, paddingVertical: 12, paddingRight: 8 },
+});
