@@ -24,6 +24,10 @@ export function formatMinutes(totalMinutes: number): string {
     return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }
 
+/** 450 minutes as 7:30. */
+export const formatHours = (minutes: number) =>
+    `${Math.floor(Math.round(minutes) / 60)}:${twoDigits(Math.round(minutes) % 60)}`;
+
 export const formatWeight = (kg: number, unit: WeightUnit) => `${fromKg(kg, unit)} ${unit}`;
 
 export const formatVolume = (kg: number, unit: WeightUnit) =>

@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 
 import { WEEK_STARTS, type WeekStart } from './dates';
 import { LIMITS } from './limits';
-import { SPORT_UNITS, WEIGHT_UNITS } from './units';
+import { ROAD_UNITS, SPORT_UNITS, WEIGHT_UNITS } from './units';
 
 export const THEMES = ['system', 'light', 'dark'] as const;
 
@@ -10,7 +10,7 @@ const restSec = z.int().check(z.minimum(0), z.maximum(LIMITS.restSec));
 
 const SETTING_SCHEMAS = {
     weightUnit: z.enum(WEIGHT_UNITS),
-    distanceUnit: z.enum(['km', 'mi']),
+    distanceUnit: z.enum(ROAD_UNITS),
     poolUnit: z.enum(SPORT_UNITS.swim),
     /** In `poolUnit`; null is open water. */
     poolLength: z.nullable(z.number().check(z.positive(), z.maximum(LIMITS.poolLength))),

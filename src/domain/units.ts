@@ -3,7 +3,8 @@ export type WeightUnit = (typeof WEIGHT_UNITS)[number];
 
 export const DISTANCE_UNITS = ['m', 'km', 'mi', 'yd'] as const;
 export type DistanceUnit = (typeof DISTANCE_UNITS)[number];
-export type RoadUnit = Extract<DistanceUnit, 'km' | 'mi'>;
+export const ROAD_UNITS = ['km', 'mi'] as const;
+export type RoadUnit = (typeof ROAD_UNITS)[number];
 export type PoolUnit = Extract<DistanceUnit, 'm' | 'yd'>;
 
 /** The two settings that decide how values are shown. */

@@ -1,4 +1,4 @@
-import { QueryClient, queryOptions } from '@tanstack/react-query';
+import { QueryClient, queryOptions, type Query } from '@tanstack/react-query';
 
 import type { Db } from '@/db/connection';
 import type { Diary } from '@/db/diary';
@@ -17,12 +17,11 @@ export function createReadCache(diary: Diary) {
     // Jobs are told apart by identity, because minified names collide.
     const jobs: { run: unknown; tables: Set<string> }[] = [];
 
-    diary.onChange((changed) =>
-        client.invalidateQueries({
-            predicate: ({ queryKey }) =>
-                [...changed].some((table) => jobs[queryKey[0] as number]?.tables.has(table)),
-        }),
-    );
+    diary.onChange((changed) => {
+        const predicate = ({ queryKey }: Query) =>
+            [...changed].some((table) => jobs[queryKey[0] as number]?.tables.has(table));
+        client.invalidateQueries({ predicate });
+    });
 
     function optionsFor<Args extends unknown[], Result>(run: RecordJob<Args, Result>, args: Args) {
         if (!jobs.some((job) => job.run === run)) jobs.push({ run, tables: new Set() });

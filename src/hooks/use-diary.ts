@@ -1,6 +1,6 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { createContext, use } from 'react';
+import { createContext, use, useId } from 'react';
 
 import type { Diary } from '@/db/diary';
 import type { DeviceConnection } from '@/device/sqlite';
@@ -31,6 +31,23 @@ export function useRead<Args extends unknown[], Result>(
     const subscribed = useIsFocused();
     return useQuery(
         { ...cache.optionsFor(job, args), subscribed, placeholderData: keepPreviousData },
+        cache.client,
+    );
+}
+
+/** Reads once, for a screen that then edits its own copy and must not start from a cached one. */
+export function useReadOnce<Args extends unknown[], Result>(
+    job: RecordJob<Args, Result>,
+    ...args: Args
+) {
+    const { diary, cache } = useOpenDiary();
+    const visit = useId();
+    return useQuery(
+        {
+            queryKey: ['once', visit, ...args],
+            queryFn: () => diary.read((db) => job(db, ...args)),
+            gcTime: 0,
+        },
         cache.client,
     );
 }

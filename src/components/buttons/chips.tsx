@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { RADIUS, themedStyles, TOUCH_TARGET } from '@/theme';
 
-import { Row } from '../layout/stacks';
+import { Column, Row } from '../layout/stacks';
 import { Caption, Text } from '../text';
 import { Touchable, type TouchableProps } from './touchable';
 
@@ -25,24 +25,44 @@ export interface ChoiceProps<T> {
     onChange: (option: T) => void;
 }
 
-/** A labelled choice of one option, as chips that wrap. */
-export function ChipChoice<T>({ label, options, labelOf, value, onChange }: ChoiceProps<T>) {
-    const styles = useStyles();
+interface ChipGroupProps<T> extends Omit<ChoiceProps<T>, 'value'> {
+    isOn: (option: T) => boolean;
+}
+
+function ChipGroup<T>({ label, options, labelOf, isOn, onChange }: ChipGroupProps<T>) {
     return (
-        <View role="group" aria-label={label} style={styles.group}>
+        <Column role="group" aria-label={label}>
             <Caption>{label}</Caption>
             <Row wraps>
                 {options.map((option) => (
                     <Chip
                         key={labelOf(option)}
                         label={labelOf(option)}
-                        isOn={option === value}
+                        isOn={isOn(option)}
                         onPress={() => onChange(option)}
                     />
                 ))}
             </Row>
-        </View>
+        </Column>
     );
+}
+
+/** A labelled choice of one option, as chips that wrap. */
+export function ChipChoice<T>({ value, ...props }: ChoiceProps<T>) {
+    return <ChipGroup {...props} isOn={(option) => option === value} />;
+}
+
+interface MultipleChoiceProps<T> extends Omit<ChoiceProps<T>, 'value' | 'onChange'> {
+    value: readonly T[];
+    onChange: (chosen: T[]) => void;
+}
+
+/** A labelled choice of any number of options. */
+export function ToggleChips<T>({ value, onChange, ...props }: MultipleChoiceProps<T>) {
+    const isOn = (option: T) => value.includes(option);
+    const toggle = (toggled: T) =>
+        onChange(props.options.filter((option) => isOn(option) !== (option === toggled)));
+    return <ChipGroup {...props} isOn={isOn} onChange={toggle} />;
 }
 
 /** Switches between the views of one screen. Its label is only for screen readers. */
@@ -75,7 +95,6 @@ const useStyles = themedStyles((colors) => ({
     },
     on: { backgroundColor: colors.text },
     label: { fontWeight: '600' },
-    group: { gap: 8 },
     track: { flexDirection: 'row', borderRadius: RADIUS.pill, backgroundColor: colors.control },
     segment: { flex: 1, paddingHorizontal: 4 },
 }));

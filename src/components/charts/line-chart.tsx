@@ -1,7 +1,7 @@
 import { Circle, Polyline } from 'react-native-svg';
 
-import { dayNumber, type IsoDate } from '@/domain/dates';
-import { extentOf, thinSeries, type Point } from '@/domain/series';
+import { dayNumber } from '@/domain/dates';
+import { extentOf, thinSeries, type DatedValue, type Point } from '@/domain/series';
 import { formatAxisDate } from '@/locale/dates';
 import { useColors } from '@/theme';
 
@@ -9,11 +9,6 @@ import { ChartFrame, PLOT_INSET, type ChartProps } from './chart-frame';
 
 const MOST_POINTS = 240;
 const MOST_DOTS = 30;
-
-export interface DatedValue {
-    date: IsoDate;
-    value: number;
-}
 
 interface LineChartProps extends Omit<ChartProps, 'ends'> {
     /** Oldest first. */

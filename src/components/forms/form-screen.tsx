@@ -12,22 +12,24 @@ export interface Deletion {
     question: string;
     consequence: string;
     run: () => Promise<unknown>;
+    /** Where to go afterwards, if not back. */
+    leave?: () => void;
 }
 
 interface FormScreenProps {
     title: string;
     /** From `useScreenForm`. */
-    form: { save: () => void; isSaving: boolean; leave: () => void };
+    form: { save: () => void; isSaving: boolean; leave: (navigate?: () => void) => void };
     /** Given for a record that exists already. */
     deletion?: Deletion | null;
     children: ReactNode;
 }
 
 export function FormScreen({ title, form, deletion, children }: FormScreenProps) {
-    const [remove] = useAction(async ({ question, consequence, run }: Deletion) => {
+    const [remove] = useAction(async ({ question, consequence, run, leave }: Deletion) => {
         if (!(await confirmDanger(question, consequence, t('delete')))) return;
         await run();
-        form.leave();
+        form.leave(leave);
     });
     return (
         <Screen

@@ -17,7 +17,7 @@ export function useScreenForm<Values extends FieldValues, Output>(
     options: ScreenForm<Values, Output>,
 ) {
     const { schema, defaultValues, onSave } = options;
-    const { control, handleSubmit, setError } = useForm<Values, unknown, Output>({
+    const { control, handleSubmit } = useForm<Values, unknown, Output>({
         resolver: standardSchemaResolver(schema),
         defaultValues,
     });
@@ -28,5 +28,5 @@ export function useScreenForm<Values extends FieldValues, Output>(
             if ((await onSave(values)) !== false) leave();
         })(),
     );
-    return { control, setError, save, isSaving, leave };
+    return { control, isDirty, save, isSaving, leave };
 }

@@ -1,6 +1,6 @@
 export type Problem =
     | { code: 'notNumber' | 'notWhole' | 'notTime' | 'negative' | 'clockOverflow' }
-    | { code: 'required' | 'derivedTooLarge' }
+    | { code: 'required' | 'derivedTooLarge' | 'notLink' }
     | { code: 'tooLarge' | 'tooSmall'; limit: string }
     | { code: 'unknownUnit'; units: string };
 

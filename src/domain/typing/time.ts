@@ -68,3 +68,11 @@ export const readRest = (typed: string): Reading<number> =>
 /** A pace has no hundredths, so 5.20 is 5:20, as people write it. */
 export const readPace = (typed: string): Reading<number> =>
     readTime(typed.replace(/^(\s*\d+)[.,](?=\d{0,2}\s*$)/, '$1:'), LIMITS.paceSec);
+
+/** A length of sleep, in minutes: 8, 7.5, 7:30 and "7 h 30" all count from hours. */
+export function readHours(typed: string, maxMinutes: number): Reading<number> {
+    const text = tidy(typed)
+        .replace(/^(\d+):(\d*)$/, '$1:$2:')
+        .replace(/^[\d.,]*\d$/, '$& h');
+    return andThen(readTime(text, maxMinutes * 60), (seconds) => accept(Math.round(seconds / 60)));
+}

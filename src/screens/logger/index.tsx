@@ -1,10 +1,13 @@
 import { useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LoadedScreen } from '@/components/layout/states';
 import { keepAwake } from '@/device/keep-awake';
+import { useDiary, useReadOnce } from '@/hooks/use-diary';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
+import { openWorkout, type OpenedWorkout } from '@/records/workouts/open';
 import { themedStyles } from '@/theme';
 
 import { Dock } from './dock';
@@ -13,9 +16,9 @@ import { PoolPanel } from './keypad/pool-panel';
 import { RepeatPanel } from './keypad/repeat-panel';
 import { WorkoutList } from './list';
 import { LoggerContext, useLoggerState } from './state/context';
-import { useOpenLogger } from './state/use-open-logger';
+import { createLogger } from './state/logger';
 
-function OpenLogger() {
+function LoggerLayout() {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
     const panel = useLoggerState((state) => state.panel);
@@ -35,16 +38,22 @@ function OpenLogger() {
     );
 }
 
+function OpenLogger({ opened }: { opened: OpenedWorkout }) {
+    const diary = useDiary();
+    const [logger] = useState(() => createLogger(diary, opened));
+    return (
+        <LoggerContext value={logger}>
+            <LoggerLayout />
+        </LoggerContext>
+    );
+}
+
 export function LoggerScreen() {
     const { id } = useLocalSearchParams<{ id: string }>();
-    const query = useOpenLogger(id);
+    const query = useReadOnce(openWorkout, id);
     return (
         <LoadedScreen query={query}>
-            {(logger) => (
-                <LoggerContext value={logger}>
-                    <OpenLogger />
-                </LoggerContext>
-            )}
+            {(opened) => <OpenLogger key={id} opened={opened} />}
         </LoadedScreen>
     );
 }

@@ -12,7 +12,7 @@ import { newId } from '@/device/id';
 import { changeDay, LOCATIONS, withDays, type Program } from '@/domain/program';
 import { t } from '@/locale';
 
-import { useProgram, type EditProgram } from './use-program';
+import { useProgramOnce, type EditProgram } from './use-program';
 
 const schema = z.object({ title: nameField, location: z.enum(LOCATIONS) });
 
@@ -48,7 +48,7 @@ function DayForm({ program: { days }, edit }: { program: Program; edit: EditProg
 }
 
 export function ProgramDayScreen() {
-    const { query, edit } = useProgram();
+    const { query, edit } = useProgramOnce();
     return (
         <LoadedScreen query={query}>
             {(program) => <DayForm program={program} edit={edit} />}

@@ -13,7 +13,7 @@ import { t } from '@/locale';
 import { useSettings } from '@/stores/settings';
 
 import { prescriptionSchema, prescriptionTexts, readPlannedDistance } from './prescription-rules';
-import { useProgram } from './use-program';
+import { useProgramOnce } from './use-program';
 
 function ItemForm({
     item,
@@ -109,7 +109,7 @@ function ItemForm({
 
 export function PlannedExerciseScreen() {
     const { dayId, itemId } = useLocalSearchParams<{ dayId: string; itemId: string }>();
-    const { query, edit } = useProgram();
+    const { query, edit } = useProgramOnce();
     const save = (item: PlannedItem) => edit((stored) => changeItem(stored, dayId, item));
     return (
         <LoadedScreen query={query}>

@@ -7,7 +7,7 @@ import { useScreenForm } from '@/components/forms/use-screen-form';
 import { LoadedScreen } from '@/components/layout/states';
 import { t } from '@/locale';
 
-import { useProgram, type EditProgram } from './use-program';
+import { useProgramOnce, type EditProgram } from './use-program';
 
 const schema = z.object({ name: nameField });
 
@@ -25,7 +25,7 @@ function NameForm({ name, edit }: { name: string; edit: EditProgram }) {
 }
 
 export function ProgramNameScreen() {
-    const { query, edit } = useProgram();
+    const { query, edit } = useProgramOnce();
     return (
         <LoadedScreen query={query}>
             {({ name }) => <NameForm name={name} edit={edit} />}

@@ -1,0 +1,1 @@
+export { ExerciseHistoryScreen as default } from '@/screens/exercise/history';

@@ -1,0 +1,1 @@
+export { VideoLinkScreen as default } from '@/screens/exercise/link-form';

@@ -1,0 +1,31 @@
+import { useEvent } from 'expo';
+import { useVideoPlayer, VideoView } from 'expo-video';
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ErrorText } from '@/components/text';
+import { t } from '@/locale';
+import { RADIUS } from '@/theme';
+
+/** Mounted only after a tap on Play, so that nothing is fetched before then. */
+export function Player({ uri }: { uri: string }) {
+    const player = useVideoPlayer(uri, (created) => {
+        // Otherwise iOS stops the athlete's music.
+        created.audioMixingMode = 'mixWithOthers';
+    });
+    const { status } = useEvent(player, 'statusChange', { status: player.status });
+    // In a browser the player can start only once its view exists.
+    useEffect(() => player.play(), [player]);
+
+    if (status === 'error') return <ErrorText>{t('guide:video.unplayable')}</ErrorText>;
+    return <VideoView player={player} contentFit="contain" playsInline style={styles.video} />;
+}
+
+const styles = StyleSheet.create({
+    video: {
+        width: '100%',
+        aspectRatio: 4 / 3,
+        borderRadius: RADIUS.field,
+        backgroundColor: 'black',
+    },
+});

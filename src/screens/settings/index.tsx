@@ -1,0 +1,118 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+
+import { Button } from '@/components/buttons/button';
+import { ChipChoice } from '@/components/buttons/chips';
+import { Card, Section } from '@/components/layout/card';
+import { ListRow } from '@/components/layout/list-row';
+import { Screen } from '@/components/layout/screen';
+import { Loaded } from '@/components/layout/states';
+import { RestSteppers } from '@/components/rest-steppers';
+import { Caption } from '@/components/text';
+import { WEEK_STARTS } from '@/domain/dates';
+import { THEMES, type Settings } from '@/domain/settings';
+import { ROAD_UNITS, SPORT_UNITS, WEIGHT_UNITS } from '@/domain/units';
+import { formatLoad } from '@/domain/workout/load';
+import { useRead } from '@/hooks/use-diary';
+import { t } from '@/locale';
+import { listProfiles } from '@/records/equipment';
+import { showError } from '@/stores/overlays';
+import { changeSettings, useSettings } from '@/stores/settings';
+
+function change(changes: Partial<Settings>) {
+    try {
+        changeSettings(changes);
+    } catch (error) {
+        showError(error);
+    }
+}
+
+type ChoiceName = 'weightUnit' | 'distanceUnit' | 'poolUnit' | 'theme' | 'weekStart';
+
+interface SettingProps<Name extends ChoiceName> {
+    name: Name;
+    options: readonly Settings[Name][];
+    labelOf?: (option: Settings[Name]) => string;
+}
+
+function Setting<Name extends ChoiceName>({ name, options, labelOf = String }: SettingProps<Name>) {
+    const value = useSettings((settings) => settings[name]);
+    return (
+        <ChipChoice
+            label={t(`settings:${name as ChoiceName}`)}
+            options={options}
+            labelOf={labelOf}
+            value={value}
+            onChange={(option) => change({ [name]: option })}
+        />
+    );
+}
+
+function Equipment() {
+    const weightUnit = useSettings((settings) => settings.weightUnit);
+    const query = useRead(listProfiles);
+    return (
+        <Section title={t('settings:equipment.title')}>
+            <Card>
+                <Caption>{t('settings:equipment.help')}</Caption>
+                <Loaded query={query}>
+                    {(profiles) =>
+                        profiles.map(({ id, name, barKg, ...load }) => (
+                            <ListRow
+                                key={id}
+                                label={name}
+                                detail={formatLoad({ ...load, weightKg: barKg }, weightUnit) ?? ''}
+                                onPress={() =>
+                                    router.navigate({ pathname: '/equipment', params: { id } })
+                                }
+                            />
+                        ))
+                    }
+                </Loaded>
+                <Button
+                    kind="secondary"
+                    isCompact
+                    icon={Plus}
+                    label={t('settings:equipment.add')}
+                    onPress={() => router.navigate('/equipment')}
+                />
+            </Card>
+        </Section>
+    );
+}
+
+export function SettingsScreen() {
+    const settings = useSettings();
+    return (
+        <Screen title={t('more.settings')}>
+            <Section title={t('settings:units')}>
+                <Card>
+                    <Setting name="weightUnit" options={WEIGHT_UNITS} />
+                    <Setting name="distanceUnit" options={ROAD_UNITS} />
+                    <Setting name="poolUnit" options={SPORT_UNITS.swim} />
+                </Card>
+            </Section>
+            <Section title={t('settings:rests')}>
+                <Card>
+                    <RestSteppers rests={settings} onChange={change} />
+                    <Caption>{t('settings:restsHelp')}</Caption>
+                </Card>
+            </Section>
+            <Equipment />
+            <Section title={t('settings:display')}>
+                <Card>
+                    <Setting
+                        name="theme"
+                        options={THEMES}
+                        labelOf={(theme) => t(`settings:themes.${theme}`)}
+                    />
+                    <Setting
+                        name="weekStart"
+                        options={WEEK_STARTS}
+                        labelOf={(day) => t(`settings:weekStarts.${day}`)}
+                    />
+                </Card>
+            </Section>
+        </Screen>
+    );
+}
