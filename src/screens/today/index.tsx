@@ -1,27 +1,21 @@
-import { useState } from 'react';
-
+import { Button } from '@/components/buttons/button';
 import { WeekStrip } from '@/components/calendar/week-strip';
 import { MomentInput } from '@/components/forms/moment-input';
 import { Screen } from '@/components/layout/screen';
 import { Loaded } from '@/components/layout/states';
 import { WorkoutCard } from '@/components/workout-card';
-import type { IsoDate } from '@/domain/dates';
-import { useToday } from '@/hooks/use-clock';
+import { useChosenDate } from '@/hooks/use-chosen-date';
 import { useRead } from '@/hooks/use-diary';
 import { t } from '@/locale';
 import { formatShortDate } from '@/locale/dates';
 import { listWorkouts } from '@/records/workouts/read';
 
+import { DaySummary } from './day-summary';
 import { Training } from './training';
 
 export function TodayScreen() {
-    const today = useToday();
-    // Null follows the clock, so that the screen moves on at midnight.
-    const [chosenDate, setChosenDate] = useState<IsoDate | null>(null);
-    const date = chosenDate ?? today;
-    const choose = (chosen: IsoDate) => setChosenDate(chosen === today ? null : chosen);
+    const { date, today, choose } = useChosenDate();
     const workouts = useRead(listWorkouts, { from: date, to: date });
-
     return (
         <Screen
             isTab
@@ -29,12 +23,21 @@ export function TodayScreen() {
             actions={<MomentInput mode="date" label={t('date')} value={date} onChange={choose} />}
         >
             <WeekStrip date={date} onChange={choose} />
+            {date !== today && (
+                <Button
+                    kind="secondary"
+                    isCompact
+                    label={t('today:backToToday')}
+                    onPress={() => choose(today)}
+                />
+            )}
             <Training date={date} isPast={date < today} />
             <Loaded query={workouts}>
                 {(list) =>
                     list.map((workout) => <WorkoutCard key={workout.id} workout={workout} />)
                 }
             </Loaded>
+            <DaySummary date={date} />
         </Screen>
     );
 }

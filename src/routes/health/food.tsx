@@ -1,0 +1,1 @@
+export { FoodFormScreen as default } from '@/screens/health/food-form';

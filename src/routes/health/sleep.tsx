@@ -1,0 +1,1 @@
+export { SleepFormScreen as default } from '@/screens/health/sleep-form';

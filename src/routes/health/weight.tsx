@@ -1,0 +1,1 @@
+export { WeightFormScreen as default } from '@/screens/health/weight-form';

@@ -1,0 +1,51 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ComponentType } from 'react';
+
+import type { Deletion } from '@/components/forms/form-screen';
+import { Loaded } from '@/components/layout/states';
+import { isIsoDate, type IsoDate } from '@/domain/dates';
+import type { RecordJob } from '@/hooks/read-cache';
+import { useToday } from '@/hooks/use-clock';
+import { useReadOnce, useWrite } from '@/hooks/use-diary';
+import { t } from '@/locale';
+
+export interface EntryFormProps<Entry> {
+    /** Null for a new entry. */
+    entry: Entry | null;
+    date: IsoDate;
+    deletion: Deletion | null;
+}
+
+interface EntryFormRouteProps<Entry> {
+    read: RecordJob<[id: string], Entry | null>;
+    remove: RecordJob<[id: string], void>;
+    Form: ComponentType<EntryFormProps<Entry>>;
+}
+
+/** Opens a form on the entry that the route names, or on a new one for the route's date. */
+export function EntryFormRoute<Entry extends { date: IsoDate }>({
+    read,
+    remove,
+    Form,
+}: EntryFormRouteProps<Entry>) {
+    const { id = '', date = '' } = useLocalSearchParams<{ id?: string; date?: string }>();
+    const today = useToday();
+    const write = useWrite();
+    const query = useReadOnce(read, id);
+    const deletion = {
+        question: t('health:confirmDelete.title'),
+        consequence: t('health:confirmDelete.message'),
+        run: () => write(remove, id),
+    };
+    return (
+        <Loaded query={query}>
+            {(entry) => (
+                <Form
+                    entry={entry}
+                    date={entry?.date ?? (isIsoDate(date) ? date : today)}
+                    deletion={entry && deletion}
+                />
+            )}
+        </Loaded>
+    );
+}

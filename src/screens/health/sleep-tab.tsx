@@ -1,0 +1,73 @@
+import { BarChart } from '@/components/charts/bar-chart';
+import { ChartCard } from '@/components/charts/chart-card';
+import { Caption } from '@/components/text';
+import { addDays, dayNumber, type IsoDate } from '@/domain/dates';
+import { formatMinutes } from '@/domain/format';
+import { sleepMinutes, type Sleep } from '@/domain/health';
+import { groupBy, sumOf } from '@/domain/lists';
+import { bucketsOf } from '@/domain/series';
+import { roundTo } from '@/domain/units';
+import { useRead } from '@/hooks/use-diary';
+import { t } from '@/locale';
+import { formatAxisDate, formatDate, formatTimeOfDay } from '@/locale/dates';
+import { joinFacts } from '@/locale/workouts';
+import { readGoals } from '@/records/health/goals';
+import { listSleep } from '@/records/health/sleep';
+
+import { EntryList, type TabProps } from './entry-list';
+import { useSpan } from './use-span';
+
+const FEWEST_DAYS = 7;
+const MOST_BARS = 53;
+
+const averageOf = (values: number[]) =>
+    values.length > 0 ? sumOf(values, Number) / values.length : null;
+
+/** A bar per day or, over a long range, per stretch of days with its average. */
+function SleepChart({ entries, to }: { entries: Sleep[]; to: IsoDate }) {
+    const goal = useRead(readGoals).data?.sleepMin;
+    const days = [...groupBy(entries, ({ date }) => date)].map(([date, sleeps]) => ({
+        date,
+        value: sumOf(sleeps, sleepMinutes),
+    }));
+    const [first] = days;
+    if (!first) return null;
+
+    const dayCount = Math.max(FEWEST_DAYS, dayNumber(to) - dayNumber(first.date) + 1);
+    const from = addDays(to, 1 - dayCount);
+    const buckets = bucketsOf(days, { from, to }, Math.ceil(dayCount / MOST_BARS));
+    const average = formatMinutes(averageOf(days.map(({ value }) => value)) ?? 0);
+    return (
+        <ChartCard title={t('health:sleep.average')} figure={average}>
+            <BarChart
+                label={t('health:sleep.chart', { average })}
+                bars={buckets.map((bucket) => ({ value: averageOf(bucket) }))}
+                goal={goal}
+                formatValue={(minutes) => `${roundTo(minutes / 60, 1)} h`}
+                ends={[formatAxisDate(from), formatAxisDate(to)]}
+            />
+            {goal ? (
+                <Caption>{t('health:sleep.goalLine', { goal: formatMinutes(goal) })}</Caption>
+            ) : null}
+        </ChartCard>
+    );
+}
+
+const describeSleep = (sleep: Sleep) => ({
+    label: joinFacts([t(`health:sleep.kinds.${sleep.kind}`), formatMinutes(sleepMinutes(sleep))]),
+    detail: joinFacts([
+        formatDate(sleep.date),
+        `${formatTimeOfDay(sleep.start)}–${formatTimeOfDay(sleep.end)}`,
+    ]),
+});
+
+export function SleepTab(props: TabProps) {
+    const { range, spanSwitch } = useSpan(props.date);
+    const query = useRead(listSleep, range);
+    return (
+        <EntryList {...props} subject="sleep" query={query} describe={describeSleep}>
+            <SleepChart entries={query.data ?? []} to={props.date} />
+            {spanSwitch}
+        </EntryList>
+    );
+}

@@ -1,0 +1,50 @@
+import * as z from 'zod/mini';
+
+import { FormField } from '@/components/forms/form-field';
+import { FormScreen } from '@/components/forms/form-screen';
+import { FormValue } from '@/components/forms/form-value';
+import { MomentField } from '@/components/forms/moment-field';
+import { requiredField } from '@/components/forms/rules';
+import { useScreenForm } from '@/components/forms/use-screen-form';
+import { newId } from '@/device/id';
+import { readWeight } from '@/domain/typing/numbers';
+import { weightText } from '@/domain/workout/fields';
+import { useWrite } from '@/hooks/use-diary';
+import { t } from '@/locale';
+import { deleteWeighing, readWeighing, saveWeighing, type Weighing } from '@/records/health/weight';
+import { useSettings } from '@/stores/settings';
+
+import { EntryFormRoute, type EntryFormProps } from './entry-form';
+
+function WeightForm({ entry, date, deletion }: EntryFormProps<Weighing>) {
+    const settings = useSettings();
+    const unit = settings.weightUnit;
+    const write = useWrite();
+    const form = useScreenForm({
+        schema: z.object({ date: z.string(), kg: requiredField((text) => readWeight(text, unit)) }),
+        defaultValues: { date, kg: weightText(entry?.kg ?? null, settings) },
+        onSave: (values) => write(saveWeighing, { ...values, id: entry?.id ?? newId() }),
+    });
+    return (
+        <FormScreen
+            title={t(entry ? 'health:weight.edit' : 'health:weight.add')}
+            form={form}
+            deletion={deletion}
+        >
+            <FormField
+                control={form.control}
+                name="kg"
+                label={t('health:withUnit', { name: t('health:tabs.weight'), unit })}
+                inputMode="decimal"
+                autoFocus
+            />
+            <FormValue control={form.control} name="date">
+                {(field) => <MomentField {...field} mode="date" label={t('date')} />}
+            </FormValue>
+        </FormScreen>
+    );
+}
+
+export const WeightFormScreen = () => (
+    <EntryFormRoute read={readWeighing} remove={deleteWeighing} Form={WeightForm} />
+);
