@@ -25,7 +25,7 @@ export async function openDatabaseAt(path: string): Promise<DeviceConnection> {
 }
 
 export async function copyDiaryFile(to: string): Promise<void> {
-    for (const { blob } of await filesBelow(POOL_FOLDER)) {
+    for (const [, blob] of await filesBelow(POOL_FOLDER)) {
         const header = await blob.slice(0, POOL_HEADER_BYTES).text();
         if (header.startsWith(`/${DIARY_FILE}\0`))
             return writeAt(to, blob.slice(POOL_HEADER_BYTES));

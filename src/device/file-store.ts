@@ -13,6 +13,7 @@ export interface FileStore {
     sizeOf(path: string): Promise<number | null>;
     /** The names in a folder, which need not exist. */
     list(folder: string): Promise<string[]>;
+    makeFolder(path: string): Promise<void>;
     readText(path: string): Promise<string>;
     write(path: string, content: string | Uint8Array<ArrayBuffer>): Promise<void>;
     /** These two touch only the start of a file, however large it is. */

@@ -37,6 +37,7 @@ export const files: FileStore = {
         const folder = folderAt(path);
         return folder.exists ? folder.list().map(({ name }) => name) : [];
     },
+    makeFolder: async (path) => folderAt(path).create({ intermediates: true, idempotent: true }),
     readText: async (path) => fileAt(path).text(),
     write: async (path, content) => destination(path).write(content),
     readStart: async (path, length) =>

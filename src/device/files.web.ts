@@ -10,6 +10,7 @@ export const files: FileStore = {
         }
         return names;
     },
+    makeFolder: async (path) => void (await folderAt(path, true)),
     readText: async (path) => (await blobAt(path)).text(),
     write: (path, content) => writeAt(path, content),
     readStart: async (path, length) => bytesOf((await blobAt(path)).slice(0, length)),

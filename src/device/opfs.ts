@@ -40,18 +40,13 @@ export async function writeAt(path: string, content: BlobPart, keepExistingData 
     await stream.close();
 }
 
-/** Every file in a folder and below it, with its path from that folder. */
-export async function filesBelow(path: string): Promise<{ path: string; blob: Blob }[]> {
-    const found = [];
-    for await (const handle of (await folderAt(path)).values()) {
-        const below = `${path}/${handle.name}`;
-        const inside =
-            handle.kind === 'file'
-                ? [{ path: '', blob: await blobAt(below) }]
-                : await filesBelow(below);
-        for (const file of inside) {
-            found.push({ ...file, path: [handle.name, file.path].filter(Boolean).join('/') });
-        }
+/** Everything below a folder, by its path from there. A folder's path ends in a slash. */
+export async function filesBelow(path: string, prefix = ''): Promise<[path: string, blob: Blob][]> {
+    const found: [string, Blob][] = [];
+    for await (const { kind, name } of (await folderAt(path)).values()) {
+        const [below, relative] = [`${path}/${name}`, prefix + name];
+        if (kind === 'file') found.push([relative, await blobAt(below)]);
+        else found.push([`${relative}/`, new Blob()], ...(await filesBelow(below, `${relative}/`)));
     }
     return found;
 }

@@ -5,6 +5,7 @@ import { files, nativeDestination, nativePathOf } from './files';
 export interface ZipEntry {
     path: string;
     size: number;
+    isDirectory: boolean;
 }
 
 /** Zips what is in a folder. Videos are compressed already, so a ZIP with them only stores. */
@@ -15,11 +16,9 @@ export async function zipFolder(folder: string, zipPath: string, compresses: boo
     await zip(nativePathOf(folder), nativeDestination(zipPath), level);
 }
 
-/** Reads the table of contents without unpacking anything. Folders are left out. */
-export async function listZip(zipPath: string): Promise<ZipEntry[]> {
-    const entries = await listContents(nativePathOf(zipPath));
-    return entries.filter(({ isDirectory }) => !isDirectory);
-}
+/** Reads the table of contents without unpacking anything. */
+export const listZip = (zipPath: string): Promise<ZipEntry[]> =>
+    listContents(nativePathOf(zipPath));
 
 export async function unzipEntries(zipPath: string, folder: string, paths: string[]) {
     await unzip(nativePathOf(zipPath), nativeDestination(folder), paths);

@@ -7,7 +7,7 @@ const readZip = async (zipPath: string) => bytesOf(await blobAt(zipPath));
 
 export async function zipFolder(folder: string, zipPath: string, compresses: boolean) {
     const contents: Zippable = {};
-    for (const { path, blob } of await filesBelow(folder)) contents[path] = await bytesOf(blob);
+    for (const [path, blob] of await filesBelow(folder)) contents[path] = await bytesOf(blob);
     await writeAt(zipPath, zipSync(contents, { level: compresses ? 1 : 0 }));
 }
 
@@ -15,7 +15,7 @@ export async function listZip(zipPath: string): Promise<ZipEntry[]> {
     const entries: ZipEntry[] = [];
     unzipSync(await readZip(zipPath), {
         filter({ name, originalSize }) {
-            if (!name.endsWith('/')) entries.push({ path: name, size: originalSize });
+            entries.push({ path: name, size: originalSize, isDirectory: /[/\\]$/.test(name) });
             return false;
         },
     });

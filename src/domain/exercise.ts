@@ -59,3 +59,15 @@ export const foldText = (text: string) =>
         .normalize('NFKD')
         .replace(/[\u0300-\u036f]/g, '')
         .toLowerCase();
+
+/** An exercise of which only the name and type are known. Its card can change the rest. */
+export const newCustomExercise = (id: string, name: string, type: ExerciseType): ExerciseBrief => ({
+    id,
+    name,
+    type,
+    muscleGroups: [],
+    isRun: type === 'cardio' && /\b(run|running|jog)\b/i.test(name),
+    isTimed: false,
+    defaultKind: 'work',
+    defaultStroke: null,
+});

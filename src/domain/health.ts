@@ -30,6 +30,10 @@ export interface Food extends Record<Nutrient, number | null> {
     name: string;
 }
 
+/** The values that a chatbot is asked to fill in. */
+export const MACROS = ['kcal', 'proteinG', 'fatG'] as const;
+export type Macros = Pick<Food, (typeof MACROS)[number]>;
+
 export interface NutrientTotal {
     /** Null, never 0, when no entry has the value. */
     amount: number | null;

@@ -14,5 +14,8 @@ export const LIMITS = {
     plannedSets: 20,
     daysPerProgram: 366,
     exercisesPerDay: 50,
+    programsPerImport: 50,
     nameLength: 120,
+    jsonBytes: 2 * 1024 * 1024,
+    zipEntries: 10_000,
 } as const;

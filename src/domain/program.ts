@@ -129,16 +129,17 @@ export function replaceExercise(old: PlannedItem, chosen: PlannedItem): PlannedI
 export const mostSets = (type: ExerciseType) =>
     type === 'strength' ? LIMITS.plannedSets : LIMITS.repeatsPerBlock;
 
-/** The rules between a prescription's fields, for the editor and the importer alike. */
-export function prescriptionFault(type: ExerciseType, plan: Prescription) {
-    const { repsMin, repsMax, distance, durationSec } = plan;
-    if (type !== 'strength') {
-        return distance || durationSec
-            ? null
-            : ({ field: 'distance', code: 'needsAmount' } as const);
-    }
+/** What is wrong with a prescription's reps, for the editor and the importer alike. */
+export function repsFault(type: ExerciseType, plan: Prescription) {
+    const { repsMin, repsMax, durationSec } = plan;
     if (repsMin === null || repsMax === null) {
-        return durationSec ? null : ({ field: 'repsMin', code: 'needsEffort' } as const);
+        return durationSec || type !== 'strength' ? null : 'needsEffort';
     }
-    return repsMin > repsMax ? ({ field: 'repsMin', code: 'rangeBackwards' } as const) : null;
+    return repsMin > repsMax ? 'rangeBackwards' : null;
+}
+
+/** Each exercise that the programs use, once. */
+export function exercisesIn(programs: readonly Pick<Program, 'days'>[]): ExerciseBrief[] {
+    const items = programs.flatMap(({ days }) => days.flatMap((day) => day.exercises));
+    return [...new Map(items.map(({ exercise }) => [exercise.id, exercise])).values()];
 }

@@ -15,7 +15,9 @@ function describeWork({ exercise: { type }, prescription }: Omit<PlannedItem, 'i
     const { sets, distance, distanceUnit, durationSec, targetPaceSec } = prescription;
     if (type === 'strength') return `${sets} × ${describeEffort(prescription, durationSec)}`;
     const size = [distance && `${distance} ${distanceUnit}`, durationSec && duration(durationSec)];
-    const amount = (sets > 1 ? `${sets} × ` : '') + size.filter(Boolean).join(', ');
+    const amount =
+        (sets > 1 ? `${sets} × ` : '') +
+        (size.filter(Boolean).join(', ') || t('programs:item.open'));
     if (!targetPaceSec) return amount;
     const pace = formatPace(targetPaceSec, plannedPaceUnit(type, distanceUnit));
     return t('workout.atPace', { amount, pace });

@@ -1,10 +1,15 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { Db } from '@/db/connection';
 import { exercises, plannedExercises, sessionExercises } from '@/db/schema';
 import { upsert } from '@/db/upsert';
 import { newId } from '@/device/id';
-import { nameKey, type ExerciseBrief, type ExerciseType } from '@/domain/exercise';
+import {
+    nameKey,
+    newCustomExercise,
+    type ExerciseBrief,
+    type ExerciseType,
+} from '@/domain/exercise';
 import { Refusal } from '@/domain/refusal';
 import { t } from '@/locale';
 
@@ -33,21 +38,30 @@ export async function listExercises(db: Db): Promise<ExerciseBrief[]> {
     return rows.sort((a, b) => collator.compare(a.name, b.name));
 }
 
+/** Stores those that are missing as custom exercises, and brings archived ones back. */
+export async function ensureExercises(db: Db, wanted: readonly ExerciseBrief[]): Promise<void> {
+    const known = new Map((await listAllExercises(db)).map((exercise) => [exercise.id, exercise]));
+    const absent = wanted.filter(({ id }) => known.get(id)?.isArchived !== false);
+    const rows = absent.map((exercise) => ({
+        ...exercise,
+        ...known.get(exercise.id),
+        isCustom: true,
+        isArchived: false,
+    }));
+    await upsert(db, exercises, rows);
+}
+
 /** Gives the exercise of that name, back from the archive if need be, or makes a custom one. */
 export async function findOrCreateExercise(
     db: Db,
     name: string,
     type: ExerciseType,
 ): Promise<ExerciseBrief> {
-    const key = nameKey(name);
-    const known = await listAllExercises(db);
-    const id = known.find((exercise) => nameKey(exercise.name) === key)?.id ?? newId();
-    return db
-        .insert(exercises)
-        .values({ id, name: name.trim(), type, isCustom: true })
-        .onConflictDoUpdate({ target: exercises.id, set: { isArchived: false } })
-        .returning(briefColumns)
-        .get();
+    const known = (await listAllExercises(db)).find((one) => nameKey(one.name) === nameKey(name));
+    if (known && known.type !== type) throw new Refusal(t('guide:nameTaken', { name: known.name }));
+    const exercise = known ?? newCustomExercise(newId(), name.trim(), type);
+    await ensureExercises(db, [exercise]);
+    return exercise;
 }
 
 export type Exercise = typeof exercises.$inferSelect;
@@ -99,6 +113,16 @@ export async function removeExercise(db: Db, id: string): Promise<void> {
     const isThis = and(eq(exercises.id, id), eq(exercises.isCustom, true));
     if (await isLogged(db, id)) await db.update(exercises).set({ isArchived: true }).where(isThis);
     else await db.delete(exercises).where(isThis);
+}
+
+/** Deletes those of the exercises that nothing uses and to which the user has added nothing. */
+export async function deleteUntouchedExercises(db: Db, ids: readonly string[]): Promise<void> {
+    const { id, isCustom, notes, technique, videoUrl, videoFile } = exercises;
+    await db.delete(exercises)
+        .where(sql`${id} in (select value from json_each(${JSON.stringify(ids)}))
+        and ${isCustom} and ${notes} = '' and ${technique} = '' and ${videoUrl} is null and ${videoFile} is null
+        and not exists (select 1 from ${sessionExercises} where ${sessionExercises.exerciseId} = ${id})
+        and not exists (select 1 from ${plannedExercises} where ${plannedExercises.exerciseId} = ${id})`);
 }
 
 export async function listVideoFiles(db: Db): Promise<string[]> {

@@ -4,6 +4,8 @@ import { files } from '@/device/files';
 import { newId } from '@/device/id';
 import { listVideoFiles, updateExercise } from '@/records/exercises';
 
+import { ignoringFailure, tidyFolder } from './tidy-folder';
+
 export const VIDEOS = 'videos';
 
 /** A path from a restored database is trusted only if it names a file directly in videos/. */
@@ -11,10 +13,7 @@ export const isVideoPath = (path: string) => /^videos\/[\w-]+(\.\w+)?$/.test(pat
 
 /** Deletes the files that no exercise refers to any more. */
 export async function sweepVideos(diary: Diary): Promise<void> {
-    const attached = await diary.read(listVideoFiles);
-    for (const name of await files.list(VIDEOS)) {
-        if (!attached.includes(`${VIDEOS}/${name}`)) await files.remove(`${VIDEOS}/${name}`);
-    }
+    await tidyFolder(VIDEOS, await diary.read(listVideoFiles));
 }
 
 /** Attaches a copy of the file, or with null detaches. The user's file name never becomes a path. */
@@ -25,7 +24,7 @@ export async function setVideoFile(diary: Diary, exerciseId: string, picked: Pic
         if (picked && videoFile) await files.adopt(picked, videoFile);
         await diary.write((db) => updateExercise(db, exerciseId, { videoFile }));
     } finally {
-        await sweepVideos(diary);
+        await ignoringFailure(sweepVideos(diary));
     }
 }
 

@@ -12,7 +12,7 @@ import { IconButton } from '../buttons/button';
 import { Text } from '../text';
 import { fill, Row } from './stacks';
 
-interface ScreenProps {
+export interface ScreenProps {
     title: string;
     /** A tab has a large title, no way back, and the tab bar below it. */
     isTab?: boolean;

@@ -78,7 +78,7 @@ export async function editProgram(db: Db, id: string, edit: (program: Program) =
     await saveProgram(db, edit(program));
 }
 
-export const deactivatePrograms = (db: Db) => db.update(programs).set({ isActive: false });
+const deactivatePrograms = (db: Db) => db.update(programs).set({ isActive: false });
 
 export async function activateProgram(db: Db, id: string): Promise<void> {
     await deactivatePrograms(db);
@@ -99,4 +99,16 @@ export async function advancePointer(db: Db, dayId: string): Promise<void> {
         .update(programs)
         .set({ nextDayIndex: sql`(${day.order} + 1) % ${dayCount}` })
         .where(eq(programs.id, day.programId));
+}
+
+/** Makes these the only programs. */
+export async function replacePrograms(db: Db, kept: readonly Program[]): Promise<void> {
+    await db.delete(programs).where(
+        notInArray(
+            programs.id,
+            kept.map(({ id }) => id),
+        ),
+    );
+    await deactivatePrograms(db);
+    for (const program of kept) await saveProgram(db, program);
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { Button } from '@/components/buttons/button';
 import { ChipChoice } from '@/components/buttons/chips';
-import { Screen } from '@/components/layout/screen';
+import { StepScreen } from '@/components/layout/step-screen';
 import { Column } from '@/components/layout/stacks';
 import { LocationChoice } from '@/components/location-choice';
 import { Text } from '@/components/text';
@@ -55,7 +55,7 @@ export function BuilderScreen() {
     });
 
     return (
-        <Screen
+        <StepScreen
             title={t('programs:builder.step', { step: stepIndex + 1, steps: STEPS.length })}
             onBack={stepIndex === 0 ? goBack : () => setStepIndex(stepIndex - 1)}
             footer={
@@ -100,6 +100,6 @@ export function BuilderScreen() {
             {step === 'exercises' && (
                 <BuilderDays days={days} onChange={(changed) => answer({ days: changed })} />
             )}
-        </Screen>
+        </StepScreen>
     );
 }

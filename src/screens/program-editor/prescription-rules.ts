@@ -4,7 +4,7 @@ import { fieldText, optionalField, requiredField } from '@/components/forms/rule
 import type { ExerciseType } from '@/domain/exercise';
 import { formatClock } from '@/domain/format';
 import { LIMITS } from '@/domain/limits';
-import { mostSets, prescriptionFault, type Prescription } from '@/domain/program';
+import { mostSets, repsFault, type Prescription } from '@/domain/program';
 import { readDistance, readNumber } from '@/domain/typing/numbers';
 import { readPace, readRest, readTime } from '@/domain/typing/time';
 import { fromMetres, type DistanceUnit } from '@/domain/units';
@@ -54,12 +54,12 @@ export const prescriptionSchema = (type: ExerciseType, usualUnit: DistanceUnit) 
                 restSetSec: values.restSetSec ?? 0,
                 restAfterSec: values.restAfterSec ?? 0,
             };
-            const fault = prescriptionFault(type, plan);
+            const fault = repsFault(type, plan);
             if (fault) {
-                const message = t(`programs:fault.${fault.code}`);
+                const message = t(`programs:fault.${fault}`);
                 context.issues.push({
                     code: 'custom',
-                    path: [fault.field],
+                    path: ['repsMin'],
                     message,
                     input: values,
                 });

@@ -1,0 +1,110 @@
+import { nameKey } from './exercise';
+import {
+    withDays,
+    type PlannedItem,
+    type Prescription,
+    type Program,
+    type ProgramDay,
+} from './program';
+
+export type ProgramContent = Pick<Program, 'name' | 'kind' | 'days'>;
+
+/** Pairs each new item with the first old one, not yet taken, that a test accepts. Earlier tests win. */
+function pairUp<T>(
+    before: readonly T[],
+    after: readonly T[],
+    ...tests: ((old: T, now: T) => boolean)[]
+) {
+    const free = new Set(before);
+    const partners = new Map<T, T>();
+    for (const test of tests) {
+        for (const now of after.filter((item) => !partners.has(item))) {
+            const old = [...free].find((candidate) => test(candidate, now));
+            if (old === undefined) continue;
+            partners.set(now, old);
+            free.delete(old);
+        }
+    }
+    return { partners, removed: [...free] };
+}
+
+/** Gives a program the incoming content. Days match by title, then by position, and keep their ids. */
+export function updateProgram(program: Program, incoming: ProgramContent): Program {
+    const keys = new Map(
+        [...program.days, ...incoming.days].map((day) => [day, nameKey(day.title)]),
+    );
+    const { partners } = pairUp(
+        program.days,
+        incoming.days,
+        (old, now) => keys.get(old) === keys.get(now),
+        (old, now) => program.days.indexOf(old) === incoming.days.indexOf(now),
+    );
+    const days = incoming.days.map((day) => ({ ...day, id: (partners.get(day) ?? day).id }));
+    return { ...withDays(program, days), name: incoming.name, kind: incoming.kind };
+}
+
+export type Change = 'added' | 'changed' | 'removed';
+
+export interface ItemChange {
+    change: Change;
+    item: PlannedItem;
+    before?: PlannedItem;
+}
+
+export interface DayChange {
+    change: Change;
+    day: ProgramDay;
+    before?: ProgramDay;
+    isMoved: boolean;
+    isReordered: boolean;
+    items: ItemChange[];
+}
+
+const isSamePlan = (a: Prescription, b: Prescription) =>
+    (Object.keys(a) as (keyof Prescription)[]).every((key) => a[key] === b[key]);
+
+function diffItems(before: PlannedItem[], after: PlannedItem[]) {
+    const { partners, removed } = pairUp(
+        before,
+        after,
+        (old, now) => old.exercise.id === now.exercise.id,
+    );
+    const kept = after.flatMap((item) => partners.get(item) ?? []);
+    const items = after.flatMap((item): ItemChange[] => {
+        const old = partners.get(item);
+        if (!old) return [{ change: 'added', item }];
+        return isSamePlan(old.prescription, item.prescription)
+            ? []
+            : [{ change: 'changed', item, before: old }];
+    });
+    return {
+        items: [...items, ...removed.map((item): ItemChange => ({ change: 'removed', item }))],
+        isReordered: before
+            .filter((old) => kept.includes(old))
+            .some((old, index) => old !== kept[index]),
+    };
+}
+
+/** What differs between two versions of a program's days, leaving out days that are the same. */
+export function diffDays(before: ProgramDay[], after: ProgramDay[]): DayChange[] {
+    const { partners, removed } = pairUp(before, after, (old, now) => old.id === now.id);
+    const oldOrder = before.filter((day) => !removed.includes(day));
+    const newOrder = after.filter((day) => partners.has(day));
+
+    const changes = after.flatMap((day): DayChange[] => {
+        const old = partners.get(day);
+        const diff = diffItems(old?.exercises ?? [], day.exercises);
+        if (!old) return [{ change: 'added', day, isMoved: false, ...diff }];
+        const isMoved = oldOrder.indexOf(old) !== newOrder.indexOf(day);
+        const isRelabelled = old.title !== day.title || old.location !== day.location;
+        const differs = isMoved || isRelabelled || diff.isReordered || diff.items.length > 0;
+        return differs ? [{ change: 'changed', day, before: old, isMoved, ...diff }] : [];
+    });
+    const removals = removed.map((day): DayChange => ({
+        change: 'removed',
+        day,
+        isMoved: false,
+        ...diffItems(day.exercises, []),
+    }));
+    return [...changes, ...removals];
+}

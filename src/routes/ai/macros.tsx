@@ -1,0 +1,1 @@
+export { MacroPromptScreen as default } from '@/screens/ai/macros';

@@ -1,0 +1,1 @@
+export { PeriodExportScreen as default } from '@/screens/ai/period';

@@ -1,0 +1,1 @@
+export { MacroImportScreen as default } from '@/screens/import/macros';

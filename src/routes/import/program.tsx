@@ -1,0 +1,1 @@
+export { ProgramImportScreen as default } from '@/screens/import/program';

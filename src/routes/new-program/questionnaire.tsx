@@ -1,0 +1,1 @@
+export { QuestionnaireScreen as default } from '@/screens/ai/questionnaire';

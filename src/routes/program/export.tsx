@@ -1,0 +1,1 @@
+export { ProgramExportScreen as default } from '@/screens/ai/program-export';

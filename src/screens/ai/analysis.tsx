@@ -1,0 +1,62 @@
+import { useState } from 'react';
+
+import { ChipChoice } from '@/components/buttons/chips';
+import { Screen } from '@/components/layout/screen';
+import { EmptyState, Loaded } from '@/components/layout/states';
+import { openNewProgramMenu } from '@/components/new-program-menu';
+import { GUIDE } from '@/content/guide';
+import { useRead } from '@/hooks/use-diary';
+import { t } from '@/locale';
+import { listPrograms } from '@/records/programs/read';
+import { programsJson } from '@/transfer/programs/write-programs';
+import { analysisPrompt } from '@/transfer/prompts';
+
+import { ExportForm } from './export-form';
+
+export function AnalysisScreen() {
+    const query = useRead(listPrograms);
+    const programs = query.data ?? [];
+    const [chosenId, setChosenId] = useState<string | null>(null);
+    const program =
+        programs.find(({ id }) => id === chosenId) ??
+        programs.find(({ isActive }) => isActive) ??
+        programs[0];
+
+    if (!program) {
+        return (
+            <Screen title={t('ai:analysis.title')}>
+                <Loaded query={query}>
+                    {() => (
+                        <EmptyState
+                            title={t('ai:analysis.none.title')}
+                            message={t('ai:analysis.none.message')}
+                            action={{
+                                label: t('today:noProgram.action'),
+                                onPress: openNewProgramMenu,
+                            }}
+                        />
+                    )}
+                </Loaded>
+            </Screen>
+        );
+    }
+    return (
+        <ExportForm
+            title={t('ai:analysis.title')}
+            replyAt={{ pathname: '/import/program', params: { from: 'ai', updates: program.id } }}
+            assemble={(range, dataSets) => ({
+                prompt: analysisPrompt(program.name, range, GUIDE),
+                files: [{ name: 'program.json', text: programsJson([program]) }, ...dataSets],
+                zipName: `program-analysis-${range.to}.zip`,
+            })}
+        >
+            <ChipChoice
+                label={t('ai:analysis.program')}
+                options={programs}
+                labelOf={({ name }) => name}
+                value={program}
+                onChange={({ id }) => setChosenId(id)}
+            />
+        </ExportForm>
+    );
+}

@@ -1,0 +1,50 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet } from 'react-native';
+
+import { listPadding } from '@/components/layout/screen';
+import { Column, fill, Row } from '@/components/layout/stacks';
+import { Caption, Text } from '@/components/text';
+import type { Change } from '@/domain/program-diff';
+import { t } from '@/locale';
+
+export interface ReviewLine {
+    level: 'top' | 'group' | 'item';
+    title: string;
+    change?: Change;
+    details: (string | false | undefined)[];
+}
+
+const VARIANTS = { top: 'title', group: 'section', item: 'strong' } as const;
+const CHANGE_COLORS = { added: 'accentText', changed: 'text', removed: 'danger' } as const;
+
+const Line = ({ line: { level, title, change, details } }: { line: ReviewLine }) => (
+    <Column gap={2} testID={`review-${level}`} style={styles[level]}>
+        <Row>
+            <Text variant={VARIANTS[level]} style={fill}>
+                {title}
+            </Text>
+            {change && (
+                <Text variant="label" color={CHANGE_COLORS[change]}>
+                    {t(`ai:import.change.${change}`)}
+                </Text>
+            )}
+        </Row>
+        {details.map((detail, index) => (detail ? <Caption key={index}>{detail}</Caption> : null))}
+    </Column>
+);
+
+export const ReviewList = ({ lines }: { lines: ReviewLine[] }) => (
+    <FlashList
+        tabIndex={0}
+        data={lines}
+        getItemType={({ level }) => level}
+        renderItem={({ item }) => <Line line={item} />}
+        contentContainerStyle={listPadding}
+    />
+);
+
+const styles = StyleSheet.create({
+    top: { paddingTop: 8 },
+    group: { paddingTop: 20, paddingBottom: 4 },
+    item: { paddingVertical: 6, paddingLeft: 12 },
+});

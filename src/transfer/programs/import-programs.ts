@@ -1,0 +1,60 @@
+import type { Db } from '@/db/connection';
+import type { Diary } from '@/db/diary';
+import type { Instant } from '@/domain/dates';
+import { nameKey, type ExerciseBrief } from '@/domain/exercise';
+import { exercisesIn, type Program, type ProgramSource, type Rests } from '@/domain/program';
+import { updateProgram, type ProgramContent } from '@/domain/program-diff';
+import { Refusal } from '@/domain/refusal';
+import { t } from '@/locale';
+import { ensureExercises, listAllExercises } from '@/records/exercises';
+import { readProgram } from '@/records/programs/read';
+import { addProgram, editProgram } from '@/records/programs/write';
+
+import { readPrograms } from './read-programs';
+import { withSnapshot } from './snapshots';
+
+export interface ImportPlan {
+    /** `before` is null for a program that will be added. */
+    programs: { before: Program | null; after: ProgramContent }[];
+    newExercises: ExerciseBrief[];
+}
+
+/** Works out what a reply would change. Given a program's id, the reply updates that program. */
+export async function planImport(
+    db: Db,
+    text: string,
+    targetId: string | null,
+    defaultRests: Rests,
+): Promise<ImportPlan> {
+    const { programs, newExercises } = readPrograms(text, await listAllExercises(db), defaultRests);
+    const target = targetId === null ? null : await readProgram(db, targetId);
+    if (targetId !== null && !target) throw new Refusal(t('errors.notFoundDetail'));
+
+    const namesake = programs.find(({ name }) => nameKey(name) === nameKey(target?.name ?? ''));
+    const update = namesake ?? (programs.length === 1 ? programs[0] : undefined);
+    return {
+        newExercises,
+        programs: programs.map((incoming) =>
+            target && incoming === update
+                ? { before: target, after: updateProgram(target, incoming) }
+                : { before: null, after: incoming },
+        ),
+    };
+}
+
+/** Applies a reviewed plan wholly or not at all, and never without its snapshot. */
+export function applyImport(diary: Diary, plan: ImportPlan, source: ProgramSource, now: Instant) {
+    const incoming = plan.programs.map(({ after }) => after);
+    const note = {
+        createdAt: now,
+        reason: incoming.map(({ name }) => name).join(', '),
+        addedExerciseIds: plan.newExercises.map(({ id }) => id),
+    };
+    return withSnapshot(diary, note, async (db) => {
+        await ensureExercises(db, exercisesIn(incoming));
+        for (const { before, after } of plan.programs) {
+            if (before) await editProgram(db, before.id, (stored) => updateProgram(stored, after));
+            else await addProgram(db, { ...after, source, createdAt: now });
+        }
+    });
+}

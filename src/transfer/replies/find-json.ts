@@ -1,0 +1,97 @@
+import { jsonrepair } from 'jsonrepair';
+
+import { LIMITS } from '@/domain/limits';
+import { Refusal } from '@/domain/refusal';
+import { t } from '@/locale';
+import { describeError } from '@/locale/problems';
+
+const OBJECT_START = /\{\s*(?:\/[/*]|["'“”„‘]?\w+(?:["'“”’]?\s*:|["'“”’]?\s*$)|["'“”„‘]?$)/g;
+
+// Just enough to tell where an object ends. Each pattern may stop short, so none can backtrack far.
+const TOKEN = new RegExp(
+    [
+        /"[^"\\\n]*(?:\\.[^"\\\n]*)*"?/,
+        /[“”„][^“”"\n]*[“”"]?/,
+        /'[^'\n]*'?/,
+        /\/\/.*|\/\*[^]*?(?:\*\/|$)/,
+        /:[ \t]*\d+[ \t]*[-–:][ \t]*\d+/,
+        /\.\.\.|…|[{}[\]]/,
+    ]
+        .map(({ source }) => source)
+        .join('|'),
+    'g',
+);
+
+interface Span {
+    json: string;
+    end: number;
+    isClosed: boolean;
+    /** It has "..." where content was left out. */
+    isElided: boolean;
+}
+
+function spanFrom(text: string, start: number): Span {
+    const span = { json: '', end: start, isClosed: false, isElided: false };
+    let depth = 0;
+    TOKEN.lastIndex = start;
+    for (let match; !span.isClosed && (match = TOKEN.exec(text));) {
+        const [token] = match;
+        if (token === '{' || token === '[') depth += 1;
+        if (token === '}' || token === ']') depth -= 1;
+        // A bare 8-12 or 4:30 is text that lacks its quotes.
+        span.json +=
+            text.slice(span.end, match.index) +
+            (token[0] === ':' ? `:"${token.slice(1).trim()}"` : token);
+        span.end = TOKEN.lastIndex;
+        span.isElided ||= token === '...' || token === '…';
+        span.isClosed = depth === 0;
+    }
+    return span.isClosed ? span : { ...span, end: text.length };
+}
+
+function spansIn(text: string): Span[] {
+    const spans: Span[] = [];
+    OBJECT_START.lastIndex = 0;
+    for (let match; (match = OBJECT_START.exec(text));) {
+        const span = spanFrom(text, match.index);
+        spans.push(span);
+        OBJECT_START.lastIndex = span.end;
+    }
+    return spans;
+}
+
+export function checkReplySize(bytes: number) {
+    if (bytes > LIMITS.jsonBytes) throw new Refusal(t('ai:reply.tooLarge'));
+}
+
+/**
+ * Finds the JSON object with this key in a chatbot's reply, and mends its syntax. The repair would
+ * also close a reply that was cut off, by guessing, so that is refused first.
+ */
+export function findJson(reply: string, key: string): unknown {
+    checkReplySize(reply.length);
+    checkReplySize(new TextEncoder().encode(reply).length);
+    if (reply.includes('\0')) throw new Refusal(t('ai:reply.notUtf8'));
+    const text = reply
+        .replace(/\r\n?/g, '\n')
+        .replace(/[\u00a0\u202f]/g, ' ')
+        .replace(/[\u200b\ufeff]/g, '');
+
+    const spans = spansIn(text);
+    if (spans.some(({ isClosed }) => !isClosed)) throw new Refusal(t('ai:reply.unfinished'));
+    const candidates = spans.filter(({ json }) => json.includes(key));
+    const whole = new Set(candidates.filter(({ isElided }) => !isElided).map(({ json }) => json));
+    const [json] = whole;
+
+    if (whole.size > 1) throw new Refusal(t('ai:reply.several', { count: whole.size }));
+    if (!json)
+        throw new Refusal(
+            candidates.length > 0 ? t('ai:reply.elided') : t('ai:reply.noJson', { key }),
+        );
+    if (json.includes('\ufffd')) throw new Refusal(t('ai:reply.notUtf8'));
+    try {
+        return JSON.parse(jsonrepair(json));
+    } catch (error) {
+        throw new Refusal(t('ai:reply.broken', { cause: describeError(error) }));
+    }
+}
