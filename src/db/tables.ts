@@ -7,6 +7,10 @@ const TABLES = Object.values(schema).map((table) => getTableConfig(table));
 
 export const TABLE_NAMES: readonly string[] = TABLES.map((table) => table.name);
 
+export const COLUMN_NAMES = new Map(
+    TABLES.map(({ name, columns }) => [name, columns.map((column) => column.name)]),
+);
+
 /** The table and all that a delete from it can change through foreign keys. */
 function withDependants(name: string): string[] {
     const children = TABLES.filter((table) =>

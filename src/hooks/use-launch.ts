@@ -1,8 +1,15 @@
 import { create } from 'zustand';
 
+import type { Diary } from '@/db/diary';
 import { claimInstanceLock } from '@/device/instance-lock';
 import { DIARY_FILE, openConnection } from '@/device/sqlite';
+import { toInstant } from '@/domain/dates';
 import { openDiary } from '@/records/open-diary';
+import { replaceSettings } from '@/stores/settings';
+import { expireLatestZip } from '@/transfer/backup/latest-zip';
+import { SCRATCH } from '@/transfer/scratch';
+import { ignoringFailure, tidyFolder } from '@/transfer/tidy-folder';
+import { takePendingSettings } from '@/transfer/working-copy';
 
 import { createReadCache } from './read-cache';
 import type { OpenDiary } from './use-diary';
@@ -27,13 +34,22 @@ async function connect(): Promise<OpenDiary> {
     }
 }
 
+/** Finishes what an interrupted job left behind. What fails here is tried at the next launch. */
+async function tidyUp(diary: Diary) {
+    await ignoringFailure(takePendingSettings(diary, replaceSettings));
+    await ignoringFailure(tidyFolder(SCRATCH));
+    await ignoringFailure(expireLatestZip(diary, toInstant(Date.now())));
+}
+
 let instanceLock: Promise<void> | undefined;
 
 /** Tries to open the diary once. After a failure, only the user asks for another try. */
 export async function launch(): Promise<void> {
     try {
         await (instanceLock ??= claimInstanceLock(() => report({ status: 'waitingForOtherTab' })));
-        report({ status: 'open', open: await connect() });
+        const open = await connect();
+        report({ status: 'open', open });
+        tidyUp(open.diary);
     } catch (error) {
         report({ status: 'failed', error });
     }

@@ -29,9 +29,16 @@ interface Overlays {
     sheet: SheetState | null;
     dialog: DialogState | null;
     toast: { message: string } | null;
+    /** The step that a long job is at. */
+    progress: string | null;
 }
 
-export const useOverlays = create<Overlays>(() => ({ sheet: null, dialog: null, toast: null }));
+export const useOverlays = create<Overlays>(() => ({
+    sheet: null,
+    dialog: null,
+    toast: null,
+    progress: null,
+}));
 
 /** Keep text inputs out of sheets: the keyboard and the sheet fight over the bottom edge. */
 export const openSheet = (title: string, content: ReactNode) =>

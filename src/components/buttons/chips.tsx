@@ -34,9 +34,9 @@ function ChipGroup<T>({ label, options, labelOf, isOn, onChange }: ChipGroupProp
         <Column role="group" aria-label={label}>
             <Caption>{label}</Caption>
             <Row wraps>
-                {options.map((option) => (
+                {options.map((option, index) => (
                     <Chip
-                        key={labelOf(option)}
+                        key={index}
                         label={labelOf(option)}
                         isOn={isOn(option)}
                         onPress={() => onChange(option)}
@@ -70,9 +70,9 @@ export function Segmented<T>({ label, options, labelOf, value, onChange }: Choic
     const styles = useStyles();
     return (
         <View role="group" aria-label={label} style={styles.track}>
-            {options.map((option) => (
+            {options.map((option, index) => (
                 <Chip
-                    key={labelOf(option)}
+                    key={index}
                     label={labelOf(option)}
                     isOn={option === value}
                     onPress={() => onChange(option)}

@@ -5,19 +5,21 @@ import { useOverlays } from '@/stores/overlays';
 
 import { fill } from '../layout/stacks';
 import { Dialog } from './dialog';
+import { Progress } from './progress';
 import { Sheet } from './sheet';
 import { Toast } from './toast';
 
 /** Draws sheets, dialogs and toasts over the app. Native modals can't follow one another on iOS. */
 export function OverlayHost({ children }: { children: ReactNode }) {
-    const { sheet, dialog, toast } = useOverlays();
-    const isCovered = sheet !== null || dialog !== null;
+    const { sheet, dialog, toast, progress } = useOverlays();
+    const isCovered = sheet !== null || dialog !== null || progress !== null;
     return (
         <View style={fill}>
             <View aria-hidden={isCovered} {...{ inert: isCovered }} style={fill}>
                 {children}
             </View>
             {sheet && <Sheet key={sheet.title} {...sheet} />}
+            {progress && <Progress step={progress} />}
             {dialog && <Dialog {...dialog} />}
             {toast && <Toast toast={toast} />}
         </View>

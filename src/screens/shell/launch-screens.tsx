@@ -1,6 +1,7 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 
 import { Button } from '@/components/buttons/button';
+import { Card } from '@/components/layout/card';
 import { Screen } from '@/components/layout/screen';
 import { EmptyState, LoadFailure } from '@/components/layout/states';
 import { ErrorText, Text } from '@/components/text';
@@ -9,10 +10,14 @@ import { launch } from '@/hooks/use-launch';
 import { t } from '@/locale';
 import { describeError } from '@/locale/problems';
 
+import { RecoveryRows } from '../data/recovery-rows';
+import { useRecovery } from '../data/use-recovery';
 import { AppFrame } from './app-frame';
 
 export function LaunchFailedScreen({ error }: { error: unknown }) {
     const [retry, isRetrying] = useAction(launch);
+    const recovery = useRecovery(null);
+    if (recovery.report) return recovery.report;
     return (
         <Screen
             title={t('launch.failed')}
@@ -21,6 +26,9 @@ export function LaunchFailedScreen({ error }: { error: unknown }) {
         >
             <Text>{t('launch.failedDetail')}</Text>
             <ErrorText>{describeError(error)}</ErrorText>
+            <Card>
+                <RecoveryRows {...recovery} />
+            </Card>
         </Screen>
     );
 }

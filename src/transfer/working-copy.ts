@@ -1,0 +1,84 @@
+import type { Diary } from '@/db/diary';
+import { openDatabaseAt, overwriteDiaryFile } from '@/device/database-files';
+import { files } from '@/device/files';
+import { copyDatabase, type DeviceConnection } from '@/device/sqlite';
+import { readDeviceState, saveDeviceState } from '@/records/app-meta';
+import { openDiary } from '@/records/open-diary';
+
+import { findLatestZip } from './backup/latest-zip';
+import { newScratchFolder } from './scratch';
+import { ignoringFailure } from './tidy-folder';
+
+export type DeviceDiary = Diary<DeviceConnection>;
+
+/** A scratch folder and the databases that are open in it. The live diary is never touched. */
+export interface Workspace {
+    folder: string;
+    open(path: string): Promise<DeviceConnection>;
+    discard(): Promise<void>;
+}
+
+function newWorkspace(): Workspace {
+    const folder = newScratchFolder();
+    const connections: DeviceConnection[] = [];
+    return {
+        folder,
+        async open(path) {
+            const connection = await openDatabaseAt(path);
+            connections.push(connection);
+            return connection;
+        },
+        async discard() {
+            for (const connection of connections.splice(0))
+                await ignoringFailure(connection.close());
+            await ignoringFailure(files.remove(folder));
+        },
+    };
+}
+
+/** A checked database that waits for the user's yes. Discard its workspace either way. */
+export interface WorkingCopy {
+    workspace: Workspace;
+    database: DeviceConnection;
+}
+
+/** Runs `prepare` in a new workspace, which is discarded at once if that fails. */
+export async function prepareCopy<T extends Omit<WorkingCopy, 'workspace'>>(
+    prepare: (workspace: Workspace) => Promise<T>,
+) {
+    const workspace = newWorkspace();
+    try {
+        return { ...(await prepare(workspace)), workspace };
+    } catch (error) {
+        await workspace.discard();
+        throw error;
+    }
+}
+
+/**
+ * Makes a working copy the diary, in one step that is wholly done or wholly not. Settings travel
+ * inside it, so that they change with the diary even if the app is killed straight afterwards.
+ * `diary` is null when it could not be opened.
+ */
+export async function installCopy(
+    diary: DeviceDiary | null,
+    { database, workspace }: WorkingCopy,
+    pendingSettings: object | null,
+) {
+    // The latest ZIP belongs to this device, whichever diary it holds.
+    const own = await diary?.read(readDeviceState).catch(() => undefined);
+    const { lastZipPath, lastZipAt } = own ?? (await findLatestZip());
+    const copy = await openDiary(database);
+    await copy.write((db) => saveDeviceState(db, { lastZipPath, lastZipAt, pendingSettings }));
+
+    if (diary) await diary.replace((live) => copyDatabase(database, live));
+    else await overwriteDiaryFile(database, `${workspace.folder}/installed.sqlite`);
+}
+
+/** Hands over the settings that came with an installed copy, once. */
+export async function takePendingSettings(diary: Diary, apply: (settings: unknown) => void) {
+    const { pendingSettings } = await diary.read(readDeviceState);
+    if (pendingSettings === null) return;
+    apply(pendingSettings);
+    await diary.write((db) => saveDeviceState(db, { pendingSettings: null }));
+}
