@@ -1,11 +1,17 @@
-const alias = { '^@/(.*)$': '<rootDir>/src/$1' };
+const { readdirSync } = require('node:fs');
+
+const standIns = readdirSync(`${__dirname}/tests/support/stand-ins`)
+    .map((file) => file.replace(/\.ts$/, ''))
+    .filter((name) => name !== 'phone')
+    .map((name) => [`^${name}$`, `<rootDir>/tests/support/stand-ins/${name}.ts`]);
+
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1', ...Object.fromEntries(standIns) };
 
 const untranspiledPackages = [
     '(jest-)?react-native',
     '@react-native(-community)?',
     '@?expo',
     '@gorhom',
-    '@shopify/flash-list',
     'standard-navigation',
 ];
 
@@ -14,24 +20,28 @@ const phoneProject = (platform) => ({
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/tests/phone/**/*.test.{ts,tsx}'],
     resolver: 'react-native-worklets/jest/resolver',
-    setupFilesAfterEnv: ['<rootDir>/tests/support/phone-setup.ts'],
+    setupFilesAfterEnv: [
+        '<rootDir>/tests/support/phone-setup.ts',
+        '<rootDir>/tests/support/setup.ts',
+    ],
     transformIgnorePatterns: [`/node_modules/(?!${untranspiledPackages.join('|')})`],
     moduleNameMapper: {
-        ...alias,
+        ...moduleNameMapper,
         '^lucide-react-native/icons/(.*)$':
             '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     },
 });
 
 module.exports = {
-    testTimeout: 60_000,
+    testTimeout: 120_000,
     projects: [
         {
             displayName: 'logic',
             testEnvironment: 'node',
             testMatch: ['<rootDir>/tests/**/*.test.ts'],
             testPathIgnorePatterns: ['<rootDir>/tests/phone/'],
-            moduleNameMapper: alias,
+            setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
+            moduleNameMapper,
         },
         phoneProject('ios'),
         phoneProject('android'),

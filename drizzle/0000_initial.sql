@@ -143,7 +143,7 @@ CREATE TABLE `Segment` (
 );
 --> statement-breakpoint
 CREATE INDEX `Segment_by_session` ON `Segment` (`sessionId`);--> statement-breakpoint
-CREATE INDEX `Segment_by_entry` ON `Segment` (`sessionExerciseId`);--> statement-breakpoint
+CREATE INDEX `Segment_by_entry` ON `Segment` (`sessionExerciseId`,`completedAt`,`distanceM`,`timeSec`);--> statement-breakpoint
 CREATE INDEX `Segment_fastest` ON `Segment` (`distanceM`,`stroke`,`timeSec`);--> statement-breakpoint
 CREATE TABLE `SessionExercise` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -163,7 +163,7 @@ CREATE TABLE `SessionExercise` (
 );
 --> statement-breakpoint
 CREATE INDEX `SessionExercise_by_session` ON `SessionExercise` (`sessionId`);--> statement-breakpoint
-CREATE INDEX `SessionExercise_by_exercise` ON `SessionExercise` (`exerciseId`,`sessionDate`);--> statement-breakpoint
+CREATE INDEX `SessionExercise_by_exercise` ON `SessionExercise` (`exerciseId`,`sessionDate`,`sessionId`,`id`);--> statement-breakpoint
 CREATE TABLE `Session` (
 	`id` text PRIMARY KEY NOT NULL,
 	`date` text NOT NULL,
@@ -206,5 +206,5 @@ CREATE TABLE `SetEntry` (
 );
 --> statement-breakpoint
 CREATE INDEX `SetEntry_by_session` ON `SetEntry` (`sessionId`);--> statement-breakpoint
-CREATE INDEX `SetEntry_by_entry` ON `SetEntry` (`sessionExerciseId`);--> statement-breakpoint
+CREATE INDEX `SetEntry_by_entry` ON `SetEntry` (`sessionExerciseId`,`completedAt`,`isWarmUp`,`weightKg`,`implements`,`implementKg`,`reps`,`timeSec`);--> statement-breakpoint
 CREATE INDEX `SetEntry_by_profile` ON `SetEntry` (`equipmentProfileId`) WHERE "equipmentProfileId" is not null;

@@ -9,6 +9,7 @@ export interface DeviceConnection extends Connection {
 }
 
 export function connectionOver(handle: SQLiteDatabase): DeviceConnection {
+    let closing: Promise<void> | undefined;
     return {
         handle,
         async query(sql, params = []) {
@@ -21,7 +22,7 @@ export function connectionOver(handle: SQLiteDatabase): DeviceConnection {
                 await statement.finalizeAsync().catch(() => undefined);
             }
         },
-        close: () => handle.closeAsync(),
+        close: () => (closing ??= handle.closeAsync()),
     };
 }
 

@@ -7,15 +7,16 @@ const LONGEST_QUERY = 32;
 
 /** Builds a search over names that forgives typos, case, accents and punctuation. */
 export function createExerciseSearch<T extends { name: string }>(exercises: readonly T[]) {
-    const keyed = exercises.map((exercise) => ({ exercise, key: nameKey(exercise.name) }));
-    const fuzzy = new Fuse(keyed, { keys: ['key'], threshold: 0.35, ignoreLocation: true });
+    // Shortest first, so that among equal matches "Squat" comes before "Goblet squat".
+    const keyed = exercises
+        .map((exercise) => ({ exercise, key: nameKey(exercise.name) }))
+        .sort((a, b) => a.key.length - b.key.length);
+    const fuzzy = new Fuse(keyed, { keys: ['key'], threshold: 0.4, ignoreLocation: true });
 
     return (query: string): readonly T[] => {
         const words = query.split(/\s+/).filter(Boolean).map(nameKey);
         if (words.length === 0) return exercises;
-        const exact = keyed
-            .filter(({ key }) => words.every((word) => key.includes(word)))
-            .sort((a, b) => a.key.length - b.key.length);
+        const exact = keyed.filter(({ key }) => words.every((word) => key.includes(word)));
         const found =
             exact.length > 0
                 ? exact

@@ -33,7 +33,7 @@ export function MomentInput({ label, mode, value, onChange }: MomentInputProps) 
                 background: colors.control,
                 color: colors.text,
                 colorScheme: scheme,
-                font: '600 14px system-ui, sans-serif',
+                font: '600 14px -apple-system, "Segoe UI", Roboto, sans-serif',
             }}
         />
     );

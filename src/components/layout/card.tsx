@@ -65,8 +65,8 @@ export function Badge({ label }: { label: string }) {
 const useStyles = themedStyles((colors) => ({
     card: { gap: 8, padding: 20, borderRadius: RADIUS.card, backgroundColor: colors.card },
     live: { backgroundColor: colors.accent },
-    stat: { flexGrow: 1, minWidth: '45%', paddingVertical: 4 },
-    statValue: { fontSize: 22 },
+    stat: { flexGrow: 1, flexBasis: '45%', paddingVertical: 4 },
+    statValue: { fontSize: 20 },
     badge: {
         paddingHorizontal: 10,
         paddingVertical: 4,

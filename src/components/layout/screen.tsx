@@ -22,7 +22,7 @@ export interface ScreenProps {
     actions?: ReactNode;
     /** The main action. It stays under the thumb and above the keyboard. */
     footer?: ReactNode;
-    /** Set when the children bring a list that scrolls by itself; pad it with `listPadding`. */
+    /** Set when the children bring a `List`, which scrolls by itself. */
     hasList?: boolean;
     children: ReactNode;
 }

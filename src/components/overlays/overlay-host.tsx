@@ -9,12 +9,18 @@ import { Progress } from './progress';
 import { Sheet } from './sheet';
 import { Toast } from './toast';
 
+/** The next touch clears a toast off the controls, and goes on to its own target. */
+function dismissToast() {
+    if (useOverlays.getState().toast) useOverlays.setState({ toast: null });
+    return false;
+}
+
 /** Draws sheets, dialogs and toasts over the app. Native modals can't follow one another on iOS. */
 export function OverlayHost({ children }: { children: ReactNode }) {
     const { sheet, dialog, toast, progress } = useOverlays();
     const isCovered = sheet !== null || dialog !== null || progress !== null;
     return (
-        <View style={fill}>
+        <View style={fill} onStartShouldSetResponderCapture={dismissToast}>
             <View aria-hidden={isCovered} {...{ inert: isCovered }} style={fill}>
                 {children}
             </View>

@@ -7,8 +7,8 @@ import { PULL } from './pull';
 import { PUSH } from './push';
 import { SWIMS } from './swims';
 
-/** Raise this whenever the guide changes, so that existing diaries get the new text. */
-export const GUIDE_REVISION = '1';
+/** A hash of the guide, which a test keeps current, so that existing diaries get new text. */
+export const GUIDE_REVISION = '1cf8a24a';
 
 export const GUIDE: readonly GuideExercise[] = [
     ...LEGS,

@@ -60,7 +60,12 @@ export const sessionExercises = sqliteTable(
     },
     (table) => [
         index('SessionExercise_by_session').on(table.sessionId),
-        index('SessionExercise_by_exercise').on(table.exerciseId, table.sessionDate),
+        index('SessionExercise_by_exercise').on(
+            table.exerciseId,
+            table.sessionDate,
+            table.sessionId,
+            table.id,
+        ),
     ],
 );
 
@@ -88,7 +93,17 @@ export const setEntries = sqliteTable(
     },
     (table) => [
         index('SetEntry_by_session').on(table.sessionId),
-        index('SetEntry_by_entry').on(table.sessionExerciseId),
+        // Holds what the charts read, so that ten years of them never touch the table.
+        index('SetEntry_by_entry').on(
+            table.sessionExerciseId,
+            table.completedAt,
+            table.isWarmUp,
+            table.weightKg,
+            table.implements,
+            table.implementKg,
+            table.reps,
+            table.timeSec,
+        ),
         index('SetEntry_by_profile')
             .on(table.equipmentProfileId)
             .where(sql`"equipmentProfileId" is not null`),
@@ -114,7 +129,12 @@ export const segments = sqliteTable(
     },
     (table) => [
         index('Segment_by_session').on(table.sessionId),
-        index('Segment_by_entry').on(table.sessionExerciseId),
+        index('Segment_by_entry').on(
+            table.sessionExerciseId,
+            table.completedAt,
+            table.distanceM,
+            table.timeSec,
+        ),
         index('Segment_fastest').on(table.distanceM, table.stroke, table.timeSec),
     ],
 );

@@ -7,7 +7,7 @@ import type { Problem, Reading } from '../typing/reading';
 import { readPace, readTime } from '../typing/time';
 import { fromKg, fromMetres, type RoadUnit, type Units } from '../units';
 import type { RowPlace } from './edit';
-import { isSet, type Entry, type Row, type SegmentRow, type SetRow } from './model';
+import { isSet, type Entry, type Row, type SegmentRow, type SetRow, type Workout } from './model';
 import {
     countIfMeasured,
     isWithinLimits,
@@ -101,13 +101,15 @@ export function firstField(row: Row): Field {
 }
 
 /** Where Next leads; null when the typing is done. */
-export function fieldAfter({ entry, row, index }: RowPlace, field: Field) {
+export function fieldAfter(workout: Workout, { entry, row, index }: RowPlace, field: Field) {
     const here = (next: Field) => ({ rowId: row.id, field: next });
     if (isSet(row)) {
         return field === 'rir' ? null : here(field === 'weight' ? effortField(row) : 'rir');
     }
     const isTimeKnown = row.timeSec !== null && (field === 'pace' || row.blockId !== null);
     if (field !== 'time' && !isTimeKnown) return here('time');
-    const below = entry.segments[index + 1];
+    // A program's warm-up, repeats and cool-down are separate exercises, typed in one go.
+    const nextEntry = workout.entries[workout.entries.indexOf(entry) + 1];
+    const below = entry.segments[index + 1] ?? nextEntry?.segments[0];
     return below ? { rowId: below.id, field: firstField(below) } : null;
 }

@@ -1,15 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
 import { router, type Href } from 'expo-router';
 import { useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/buttons/button';
 import { Chip } from '@/components/buttons/chips';
-import { listPadding } from '@/components/layout/screen';
+import { List } from '@/components/layout/list';
 import { Column, Row } from '@/components/layout/stacks';
 import { StepScreen } from '@/components/layout/step-screen';
 import { Caption, Text } from '@/components/text';
-import { shareText } from '@/device/share';
+import { shareText } from '@/device/share-text';
 import { copyText } from '@/hooks/copy-text';
 import { useAction } from '@/hooks/use-action';
 import { t } from '@/locale';
@@ -94,9 +93,9 @@ export function SharePreview(props: SharePreviewProps) {
 
     return (
         <StepScreen hasList title={title} onBack={onBack} footer={footer}>
-            <FlashList
+            <List
                 testID="preview"
-                tabIndex={0}
+                initialNumToRender={40}
                 data={lines}
                 renderItem={({ item }) => (
                     <Text variant="caption" style={styles.line}>
@@ -104,8 +103,6 @@ export function SharePreview(props: SharePreviewProps) {
                     </Text>
                 )}
                 ListHeaderComponent={header}
-                maintainVisibleContentPosition={{ disabled: true }}
-                contentContainerStyle={listPadding}
             />
         </StepScreen>
     );

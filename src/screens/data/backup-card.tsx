@@ -1,7 +1,7 @@
 import { Button } from '@/components/buttons/button';
 import { Card } from '@/components/layout/card';
 import { Caption, Text } from '@/components/text';
-import { shareFile } from '@/device/share';
+import { shareFile } from '@/device/share-file';
 import { useAction } from '@/hooks/use-action';
 import { useDiary } from '@/hooks/use-diary';
 import { t } from '@/locale';

@@ -5,7 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { ListRow } from '@/components/layout/list-row';
 import { openMenu } from '@/components/overlays/menu';
 import { files } from '@/device/files';
-import { shareFile } from '@/device/share';
+import { shareFile } from '@/device/share-file';
 import { t } from '@/locale';
 import { formatMoment } from '@/locale/dates';
 import { confirmDanger } from '@/stores/overlays';

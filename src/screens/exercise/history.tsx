@@ -1,12 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/buttons/button';
 import { Card, Section } from '@/components/layout/card';
+import { List } from '@/components/layout/list';
 import { ListRow } from '@/components/layout/list-row';
-import { listPadding, Screen } from '@/components/layout/screen';
+import { Screen } from '@/components/layout/screen';
 import { Loaded } from '@/components/layout/states';
 import { Text } from '@/components/text';
 import { recommend } from '@/domain/workout/recommendation';
@@ -89,12 +89,11 @@ export function ExerciseHistoryScreen() {
         <Screen hasList title={query.data?.[0]?.entry.exercise.name ?? t('guide:history')}>
             <Loaded query={query}>
                 {(history) => (
-                    <FlashList
+                    <List
                         data={history}
                         keyExtractor={({ entry }) => entry.id}
                         renderItem={({ item }) => <HistoryRow stored={item} />}
                         onEndReached={() => setLimit(Math.max(limit, history.length * 2))}
-                        contentContainerStyle={listPadding}
                     />
                 )}
             </Loaded>

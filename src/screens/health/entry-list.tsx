@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
@@ -7,8 +6,9 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/buttons/button';
 import { MomentInput } from '@/components/forms/moment-input';
+import { List } from '@/components/layout/list';
 import { ListRow } from '@/components/layout/list-row';
-import { listPadding, Screen } from '@/components/layout/screen';
+import { Screen } from '@/components/layout/screen';
 import { Column } from '@/components/layout/stacks';
 import { EmptyState, Loaded } from '@/components/layout/states';
 import type { IsoDate } from '@/domain/dates';
@@ -60,7 +60,7 @@ export function EntryList<Entry extends { id: string }>(props: EntryListProps<En
                 />
             }
         >
-            <FlashList
+            <List
                 data={[...(query.data ?? [])].reverse()}
                 keyExtractor={({ id }) => id}
                 renderItem={({ item }) => (
@@ -73,8 +73,6 @@ export function EntryList<Entry extends { id: string }>(props: EntryListProps<En
                     </Column>
                 }
                 ListEmptyComponent={empty}
-                maintainVisibleContentPosition={{ disabled: true }}
-                contentContainerStyle={listPadding}
             />
         </Screen>
     );

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +6,8 @@ import { Segmented } from '@/components/buttons/chips';
 import { Pager } from '@/components/calendar/pager';
 import { WeekStrip } from '@/components/calendar/week-strip';
 import { MomentInput } from '@/components/forms/moment-input';
-import { listPadding, Screen } from '@/components/layout/screen';
+import { List } from '@/components/layout/list';
+import { Screen } from '@/components/layout/screen';
 import { Column } from '@/components/layout/stacks';
 import { EmptyState, Loaded } from '@/components/layout/states';
 import { WorkoutCard } from '@/components/workout-card';
@@ -103,15 +103,13 @@ export function HistoryScreen() {
                 />
             }
         >
-            <FlashList
+            <List
                 data={[...workouts].reverse()}
                 keyExtractor={({ id }) => id}
                 renderItem={({ item }) => <WorkoutCard workout={item} />}
                 ItemSeparatorComponent={Gap}
                 ListHeaderComponent={header}
                 ListEmptyComponent={empty}
-                maintainVisibleContentPosition={{ disabled: true }}
-                contentContainerStyle={listPadding}
             />
         </Screen>
     );

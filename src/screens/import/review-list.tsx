@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
 
-import { listPadding } from '@/components/layout/screen';
+import { List } from '@/components/layout/list';
 import { Column, fill, Row } from '@/components/layout/stacks';
 import { Caption, Text } from '@/components/text';
 import type { Change } from '@/domain/program-diff';
@@ -34,13 +33,7 @@ const Line = ({ line: { level, title, change, details } }: { line: ReviewLine })
 );
 
 export const ReviewList = ({ lines }: { lines: ReviewLine[] }) => (
-    <FlashList
-        tabIndex={0}
-        data={lines}
-        getItemType={({ level }) => level}
-        renderItem={({ item }) => <Line line={item} />}
-        contentContainerStyle={listPadding}
-    />
+    <List data={lines} renderItem={({ item }) => <Line line={item} />} />
 );
 
 const styles = StyleSheet.create({

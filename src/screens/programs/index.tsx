@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 
 import { Button } from '@/components/buttons/button';
-import { listPadding, Screen } from '@/components/layout/screen';
+import { List } from '@/components/layout/list';
+import { Screen } from '@/components/layout/screen';
 import { EmptyState, Loaded } from '@/components/layout/states';
 import { openNewProgramMenu } from '@/components/new-program-menu';
 import { useRead } from '@/hooks/use-diary';
@@ -37,12 +37,11 @@ export function ProgramsScreen() {
         >
             <Loaded query={query}>
                 {(programs) => (
-                    <FlashList
+                    <List
                         data={programs}
                         keyExtractor={({ id }) => id}
                         renderItem={({ item }) => <ProgramCard program={item} />}
                         ListEmptyComponent={NoPrograms}
-                        contentContainerStyle={listPadding}
                     />
                 )}
             </Loaded>

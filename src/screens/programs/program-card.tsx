@@ -10,13 +10,13 @@ import { Badge, Card } from '@/components/layout/card';
 import { ListRow } from '@/components/layout/list-row';
 import { Column, Row } from '@/components/layout/stacks';
 import { openMenu } from '@/components/overlays/menu';
+import { Caption } from '@/components/text';
 import { toInstant } from '@/domain/dates';
 import { LIMITS } from '@/domain/limits';
 import type { Program } from '@/domain/program';
 import { useWrite } from '@/hooks/use-diary';
 import { t } from '@/locale';
 import { describeProgram } from '@/locale/programs';
-import { joinFacts } from '@/locale/workouts';
 import { activateProgram, addProgram, deleteProgram } from '@/records/programs/write';
 import { confirmDanger } from '@/stores/overlays';
 
@@ -61,20 +61,22 @@ export function ProgramCard({ program }: { program: Program }) {
                 <Column fills>
                     <ListRow
                         label={name}
-                        detail={joinFacts([
-                            describeProgram(program),
-                            nextDay && t('programs:nextDay', { title: nextDay.title }),
-                        ])}
+                        detail={describeProgram(program)}
                         trailing={isActive ? <Badge label={t('programs:active')} /> : null}
                         onPress={() => router.navigate(`/program/${id}`)}
                     />
                 </Column>
                 <OptionsButton name={name} onPress={openOptions} />
             </Row>
+            {nextDay && (
+                <Caption color="accentText">
+                    {t('programs:nextDay', { title: nextDay.title })}
+                </Caption>
+            )}
         </Card>
     );
 }
 
 const styles = StyleSheet.create({
-    card: { marginBottom: 12, paddingVertical: 12, paddingRight: 8 },
+    card: { gap: 0, marginBottom: 12, paddingVertical: 12, paddingRight: 8 },
 });

@@ -1,14 +1,16 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/buttons/button';
-import { ChipChoice } from '@/components/buttons/chips';
+import { Segmented } from '@/components/buttons/chips';
 import { Card, Section } from '@/components/layout/card';
 import { ListRow } from '@/components/layout/list-row';
 import { Screen } from '@/components/layout/screen';
+import { Row } from '@/components/layout/stacks';
 import { Loaded } from '@/components/layout/states';
 import { RestSteppers } from '@/components/rest-steppers';
-import { Caption } from '@/components/text';
+import { Caption, Text } from '@/components/text';
 import { WEEK_STARTS } from '@/domain/dates';
 import { THEMES, type Settings } from '@/domain/settings';
 import { ROAD_UNITS, SPORT_UNITS, WEIGHT_UNITS } from '@/domain/units';
@@ -18,6 +20,8 @@ import { t } from '@/locale';
 import { listProfiles } from '@/records/equipment';
 import { showError } from '@/stores/overlays';
 import { changeSettings, useSettings } from '@/stores/settings';
+
+const OPTION_WIDTH = 72;
 
 function change(changes: Partial<Settings>) {
     try {
@@ -37,14 +41,20 @@ interface SettingProps<Name extends ChoiceName> {
 
 function Setting<Name extends ChoiceName>({ name, options, labelOf = String }: SettingProps<Name>) {
     const value = useSettings((settings) => settings[name]);
+    const label = t(`settings:${name as ChoiceName}`);
     return (
-        <ChipChoice
-            label={t(`settings:${name as ChoiceName}`)}
-            options={options}
-            labelOf={labelOf}
-            value={value}
-            onChange={(option) => change({ [name]: option })}
-        />
+        <Row wraps>
+            <Text style={styles.label}>{label}</Text>
+            <View style={{ flexGrow: 1, flexBasis: options.length * OPTION_WIDTH }}>
+                <Segmented
+                    label={label}
+                    options={options}
+                    labelOf={labelOf}
+                    value={value}
+                    onChange={(option) => change({ [name]: option })}
+                />
+            </View>
+        </Row>
     );
 }
 
@@ -116,3 +126,5 @@ export function SettingsScreen() {
         </Screen>
     );
 }
+
+const styles = StyleSheet.create({ label: { flexGrow: 1, minWidth: 80 } });

@@ -1,5 +1,5 @@
 import { files } from '@/device/files';
-import { shareFile } from '@/device/share';
+import { shareFile } from '@/device/share-file';
 import { zipFolder } from '@/device/zip';
 
 import { newScratchFolder } from '../scratch';

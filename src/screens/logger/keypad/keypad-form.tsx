@@ -113,7 +113,7 @@ export function KeypadForm<Name extends string>(props: KeypadFormProps<Name>) {
                                     >
                                         <Figure
                                             number={shown || NO_VALUE}
-                                            unit={text && field.unit}
+                                            unit={text && field.unit && ` ${field.unit}`}
                                             color={text ? colors.text : colors.muted}
                                             width={width}
                                             largest={22}

@@ -84,7 +84,7 @@ export function focusNextField(logger: Logger) {
     if (!current) return;
     const { typing, place } = current;
     if (typing.draft && logger.getState().problems[typing.rowId]) return;
-    const next = fieldAfter(place, typing.field);
+    const next = fieldAfter(logger.getState().workout, place, typing.field);
     if (next) focusField(logger, next.rowId, next.field);
     else stopTyping(logger);
 }

@@ -1,5 +1,4 @@
 import { shareAsync } from 'expo-sharing';
-import { Share } from 'react-native';
 
 import { files } from './files';
 
@@ -12,8 +11,4 @@ const FILE_TYPES: Record<string, { mimeType: string; UTI: string }> = {
 /** Opens the share sheet. It also resolves on cancel, so never report the file as saved. */
 export async function shareFile(path: string): Promise<void> {
     await shareAsync(await files.uriOf(path), FILE_TYPES[path.split('.').pop() ?? '']);
-}
-
-export async function shareText(message: string): Promise<void> {
-    await Share.share({ message });
 }
