@@ -1,0 +1,64 @@
+import { createHash } from 'node:crypto';
+
+import { GUIDE, GUIDE_REVISION } from '@/content/guide';
+import { templatesFor } from '@/content/templates';
+import { GOALS, suggestDays } from '@/content/templates/suggestions';
+import { MUSCLE_GROUPS, nameKey } from '@/domain/exercise';
+import { createExerciseSearch } from '@/domain/exercise-search';
+import { LOCATIONS, repsFault, withDays } from '@/domain/program';
+
+test('the guide has at least 80 exercises, each with its own id, name and text', () => {
+    expect(GUIDE.length).toBeGreaterThanOrEqual(80);
+    for (const key of [
+        (one) => one.id,
+        (one) => nameKey(one.name),
+        (one) => one.technique,
+        (one) => one.mistakes,
+    ]) {
+        expect(new Set(GUIDE.map(key)).size).toBe(GUIDE.length);
+    }
+    expect(new Set(GUIDE.flatMap(({ muscleGroups }) => muscleGroups))).toEqual(
+        new Set(MUSCLE_GROUPS),
+    );
+});
+
+test('the guide’s revision follows its content, so that existing diaries get a change', () => {
+    expect(GUIDE_REVISION).toBe(
+        createHash('sha256').update(JSON.stringify(GUIDE)).digest('hex').slice(0, 8),
+    );
+});
+
+test.each([
+    ['squat', 'Squat'],
+    ['SQÜAT', 'Squat'],
+    ['sqaut', 'Squat'],
+    ['pullup', 'Pull-up'],
+    ['press bench', 'Bench press'],
+    ['dedlift', 'Deadlift'],
+    ["farmer's", 'Farmer’s carry'],
+])('searching for %p finds %p first', (query, name) => {
+    expect(createExerciseSearch(GUIDE)(query)[0]?.name).toBe(name);
+});
+
+test('every template and suggestion is a valid program', () => {
+    const suggested = GOALS.flatMap((goal) =>
+        LOCATIONS.flatMap((location) =>
+            [2, 3, 4, 5, 6].map((count) => suggestDays(goal, count, location)),
+        ),
+    );
+    for (const days of [...templatesFor('yd').map((template) => template.days), ...suggested]) {
+        expect(new Set(days.map(({ id }) => id)).size).toBe(days.length);
+        for (const { exercise, prescription } of days.flatMap((day) => day.exercises)) {
+            expect(repsFault(exercise.type, prescription)).toBeNull();
+        }
+    }
+});
+
+test('the pointer stays on its day, or moves to the one after', () => {
+    const [a, b, c] = ['a', 'b', 'c'].map((id) => ({ id }));
+    const pointerAfter = (nextDayIndex, days) =>
+        days[withDays({ days: [a, b, c], nextDayIndex }, days).nextDayIndex];
+    expect(pointerAfter(1, [b, c, a])).toBe(b);
+    expect(pointerAfter(1, [a, c])).toBe(c);
+    expect(pointerAfter(2, [a, b])).toBe(a);
+});

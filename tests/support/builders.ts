@@ -1,0 +1,75 @@
+import { guideExercise } from '@/content/guide';
+import { templatesFor } from '@/content/templates';
+import { newId } from '@/device/id';
+import { defaultSettings } from '@/domain/settings';
+import { toMetres } from '@/domain/units';
+import { withRows } from '@/domain/workout/edit';
+import { newEntry } from '@/domain/workout/entries';
+import { blankSegment } from '@/domain/workout/segments';
+import { blankSet } from '@/domain/workout/sets';
+import { NO_REST, NO_STOPWATCH } from '@/domain/workout/timers';
+import { addProgram } from '@/records/programs/write';
+import { saveWorkout } from '@/records/workouts/save';
+
+export const NOW = '2027-01-06T10:00:00.000Z';
+export const METRIC = defaultSettings({ region: null, weekStart: null });
+export const KIT = { newId, settings: METRIC, profiles: [] };
+
+export const after = (seconds, from = NOW) =>
+    new Date(Date.parse(from) + seconds * 1000).toISOString();
+
+export function entryOf(exercise, rows = [], changes = {}) {
+    const { technique, mistakes, ...brief } =
+        typeof exercise === 'string' ? guideExercise(exercise) : exercise;
+    return { ...withRows(newEntry(brief, null, null, KIT), rows), ...changes };
+}
+
+export const set = (weightKg, reps, changes = {}) => ({
+    ...blankSet(newId(), false),
+    weightKg,
+    reps,
+    completedAt: NOW,
+    ...changes,
+});
+
+export const segment = (distance, distanceUnit, timeSec, changes = {}) => ({
+    ...blankSegment(newId(), entryOf('run'), 'km'),
+    distanceM: distance && toMetres(distance, distanceUnit),
+    distanceUnit,
+    timeSec,
+    completedAt: NOW,
+    ...changes,
+});
+
+export const times = (count, make) => Array.from({ length: count }, (_, index) => make(index));
+
+export const workoutOf = (entries, changes = {}) => ({
+    id: newId(),
+    date: '2027-01-06',
+    startedAt: NOW,
+    finishedAt: NOW,
+    programDayId: null,
+    title: null,
+    type: entries[0]?.exercise.type ?? 'strength',
+    state: 'finished',
+    ...NO_REST,
+    ...NO_STOPWATCH,
+    entries,
+    ...changes,
+});
+
+export async function log(diary, entries, changes) {
+    const workout = workoutOf(entries, changes);
+    await diary.write((db) => saveWorkout(db, null, workout));
+    return workout;
+}
+
+export function addTemplate(diary, name = 'Full body') {
+    const { kind, days } = templatesFor('m').find((template) => template.name === name);
+    return diary.write((db) =>
+        addProgram(db, { name, kind, days, source: 'template', createdAt: NOW }),
+    );
+}
+
+/** Runs a function from `records` in a transaction. */
+export const run = (diary, job, ...args) => diary.write((db) => job(db, ...args));

@@ -1,0 +1,29 @@
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('react-native-keyboard-controller', () =>
+    jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock('@gorhom/bottom-sheet', () => ({
+    __esModule: true,
+    ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
+jest.mock('expo-crypto', () => ({
+    randomUUID: () => jest.requireActual('node:crypto').randomUUID(),
+}));
+jest.mock('expo-keep-awake', () => ({
+    activateKeepAwakeAsync: jest.fn(async () => {}),
+    deactivateKeepAwake: jest.fn(async () => {}),
+}));
+jest.mock('expo-haptics', () => ({
+    notificationAsync: jest.fn(async () => {}),
+    NotificationFeedbackType: {},
+}));
+jest.mock('expo-video', () => ({ useVideoPlayer: jest.fn(), VideoView: () => null }));
+
+// Android's dialogs are native modules; the library's own code above them still runs.
+for (const dialog of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
+    jest.doMock(
+        `@react-native-community/datetimepicker/src/specs/NativeModule${dialog}Picker`,
+        () => ({}),
+    );
+}

@@ -1,0 +1,3 @@
+export const getLocales = () => [{ languageTag: 'en', regionCode: null }];
+
+export const getCalendars = () => [{ firstWeekday: null }];

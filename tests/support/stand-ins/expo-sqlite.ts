@@ -1,0 +1,49 @@
+import { mkdirSync } from 'node:fs';
+
+import { backup, DatabaseSync } from '@photostructure/sqlite';
+
+import { phone } from './phone';
+
+/** Real SQLite on a real file. Like the library, it creates a missing file and opens junk. */
+export async function openDatabaseAsync(name, _options, directory = `${phone.documents}/SQLite`) {
+    phone.onCall('open', name);
+    mkdirSync(directory, { recursive: true });
+    const path = `${directory}/${name}`;
+    const sqlite = new DatabaseSync(path, {
+        enableForeignKeyConstraints: false,
+        enableDoubleQuotedStringLiterals: true,
+        defensive: false,
+    });
+    phone.databases.add(sqlite);
+
+    return {
+        sqlite,
+        path,
+        async prepareAsync(sql) {
+            phone.onCall('sql', sql);
+            const statement = sqlite.prepare(sql);
+            statement.setReturnArrays(true);
+            let hasFailed = false;
+            return {
+                async executeForRawResultAsync(params) {
+                    hasFailed = true;
+                    const rows = statement.all(...params);
+                    hasFailed = false;
+                    return { getAllAsync: async () => Array.from(rows, (row) => [...row]) };
+                },
+                async finalizeAsync() {
+                    if (hasFailed) throw new Error('Error finalizing statement');
+                },
+            };
+        },
+        async closeAsync() {
+            phone.databases.delete(sqlite);
+            sqlite.close();
+        },
+    };
+}
+
+export async function backupDatabaseAsync({ sourceDatabase, destDatabase }) {
+    phone.onCall('backup', destDatabase.path);
+    await backup(sourceDatabase.sqlite, destDatabase.path, { rate: -1 });
+}

@@ -1,0 +1,17 @@
+// The stand-ins in this folder replace native modules with Node code that behaves as their
+// sources do, quirks included. This file is the phone that they share.
+export const phone = {
+    /** The app's documents folder. Benchmarks set it through the environment. */
+    get documents() {
+        return process.env.STAND_IN_DOCUMENTS ?? '';
+    },
+    set documents(path) {
+        process.env.STAND_IN_DOCUMENTS = path;
+    },
+    freeBytes: null,
+    /** Called before each native operation. A test throws from it to inject a failure. */
+    onCall: (_name, _detail) => {},
+    databases: new Set(),
+    shared: [],
+    storage: new Map(),
+};
