@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { expect, test as base } from '@playwright/test';
 
 const KEY_NAMES = { ':': 'Colon', '.': 'Decimal mark', '<': 'Backspace', '>': 'Next', u: 'Unit' };
@@ -39,6 +41,25 @@ export class App {
         }
     }
 
+    async countTaps(task) {
+        const before = this.taps;
+        await task();
+        return this.taps - before;
+    }
+
+    async chooseFile(button, file) {
+        const chooser = this.page.waitForEvent('filechooser');
+        await this.tap(button);
+        await (await chooser).setFiles(file);
+    }
+
+    /** In a browser, sharing is a download. */
+    async download(button) {
+        const download = this.page.waitForEvent('download');
+        await this.tap(button);
+        return readFileSync(await (await download).path());
+    }
+
     async tab(name) {
         await this.page.getByRole('tab', { name }).click();
     }
@@ -65,7 +86,7 @@ export class App {
     }
 
     async pickExercise(name) {
-        await this.page.getByRole('searchbox').or(this.field('Search exercises')).fill(name);
+        await this.fill({ 'Search exercises': name });
         await this.tap(name);
         await expect(this.text('Choose exercise')).toBeHidden();
     }

@@ -1,0 +1,123 @@
+import { unzipSync } from 'fflate';
+
+import { programFile, programText } from '../tests/support/program-file';
+import { expect, test } from './support/app';
+
+test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
+
+const clipboard = (page) => page.evaluate(() => navigator.clipboard.readText());
+const jsonFile = (text) => ({
+    name: 'plan.json',
+    mimeType: 'application/octet-stream',
+    buffer: Buffer.from(text),
+});
+
+async function reply(app, text) {
+    await app.fill({ 'Reply or JSON': text });
+    await app.tap('Review');
+}
+
+test('acceptance 8: a broken import names the path and changes nothing', async ({ app, page }) => {
+    await app.tab('More');
+    await app.tap('Data', 'Import program JSON');
+    await app.chooseFile('Choose file', jsonFile(programText((first) => (first.sets = 'x'))));
+    await expect(page.getByRole('alert')).toContainText('programs[0].days[0].exercises[0].sets');
+    await app.tap('Copy problems');
+    expect(await clipboard(page)).toContain('exercises[0].sets');
+    await app.restart('/programs');
+    await expect(app.text('No programs yet')).toBeVisible();
+});
+
+test('acceptance 9: an AI import is applied and rolled back', async ({ app, page }) => {
+    await app.useTemplate('Full body');
+    await app.tab('Programs');
+    await app.tap(
+        'New',
+        'AI questionnaire',
+        'Run better',
+        'Cardio',
+        '4',
+        'Show the prompt',
+        'Copy prompt',
+    );
+    expect(await clipboard(page)).toContain('- Main goal: Run better');
+    await app.tap('Enter the reply');
+    await reply(app, `Gladly!\n\`\`\`json\n${programText()}\n\`\`\``);
+    await expect(page.getByTestId('review-item').filter({ hasText: 'Sled drag' })).toContainText(
+        'new custom exercise',
+    );
+    await app.tap('Apply');
+    await expect(page.getByTestId('program')).toHaveCount(2);
+
+    await app.tab('More');
+    await app.tap('Data', 'Roll back', 'Roll back');
+    await expect(app.text('There is no import to roll back.')).toBeVisible();
+    await app.tap('Back');
+    await app.tab('Programs');
+    await expect(page.getByTestId('program')).toHaveText([/^Full body.*Active/]);
+});
+
+test('a program is imported from a file, exported unchanged, and updated after an analysis', async ({
+    app,
+    page,
+}) => {
+    await app.open('/import/program');
+    await app.chooseFile('Choose file', jsonFile(programText()));
+    await app.tap('Apply', 'Options for Café triathlon', 'Export as JSON');
+    expect(JSON.parse(await app.download('Share file'))).toEqual(programFile());
+
+    await app.restart('/ai');
+    await app.tap('Program analysis', 'Swim', 'Sleep', 'Preview');
+    const zip = unzipSync(await app.download('Share ZIP'));
+    expect(Object.keys(zip).sort()).toEqual([
+        'cardio.csv',
+        'program.json',
+        'sleep.csv',
+        'strength.csv',
+    ]);
+    await app.tap('Enter the reply');
+    await reply(
+        app,
+        programText((first) => (first.sets = 5)),
+    );
+    await expect(page.getByTestId('review-group')).toHaveText([/^IronChanged/]);
+    await expect(page.getByTestId('review-item')).toHaveText([
+        /^SquatChanged5 × 8–12.*Was 3 × 8–12/,
+    ]);
+    await app.tap('Apply');
+    await expect(page.getByTestId('program')).toHaveCount(1);
+});
+
+test('macros are filled from a reply, and the period export shares what it previews', async ({
+    app,
+    page,
+}) => {
+    await app.open('/health?tab=food');
+    await app.tap('Add food');
+    await app.fill({ Food: '=1+1', 'Calories (kcal)': 300 });
+    await app.tap('Save');
+    await app.restart('/ai');
+    await app.tap('Fill in food macros', 'Copy prompt');
+    const [, id] = /"id":"([^"]+)"/.exec(await clipboard(page));
+    await app.tap('Enter the reply');
+    await reply(
+        app,
+        JSON.stringify({ version: 1, items: [{ id, kcal: 999, proteinG: 12, fatG: 4 }] }),
+    );
+    await app.tap('Apply');
+    await expect(app.text('Nothing to fill in')).toBeVisible();
+
+    await app.tap(
+        'Done',
+        'Export a period',
+        'Strength',
+        'Cardio',
+        'Swim',
+        'Food',
+        'Preview',
+        'food.csv',
+    );
+    const [, row] = String(await app.download('Share file')).split('\r\n');
+    expect(row).toMatch(/,"'=1\+1",300,12,4,$/);
+    await expect(page.getByTestId('preview')).toContainText(row);
+});

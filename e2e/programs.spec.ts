@@ -1,0 +1,166 @@
+import { expect, test } from './support/app';
+
+const plannedNames = (page) => page.getByTestId('planned');
+
+test('acceptance 2: Next workout opens day 1, and after Finish day 2', async ({ app, page }) => {
+    await app.useTemplate('Full body');
+    await app.tap('Next workout');
+    await expect(page.getByRole('heading').first()).toHaveText('Day 1: Squat and bench');
+    await app.finish();
+    await app.tap('Next workout');
+    await expect(page.getByRole('heading').first()).toHaveText('Day 2: Deadlift and press');
+});
+
+test('a running day opens as ready blocks and is logged to its end', async ({ app }) => {
+    await app.useTemplate('Faster 10 km');
+    await app.tap('Next workout');
+    await app.fill({ 'Time, segment 1': '1200' });
+    await app.keys('>');
+    await app.keys('90>'.repeat(6));
+    await app.keys('630');
+    await app.tap('Finish');
+    await expect(app.text('6 × 400 m at 3:45/km')).toBeVisible();
+    await expect(app.page.getByRole('group', { name: 'Distance: 5.4 km' })).toBeVisible();
+    await app.leaveSummary();
+    await expect(app.text('Week 1, tempo')).toBeVisible();
+});
+
+test('an exercise is dragged, moved, edited and replaced', async ({ app, page }) => {
+    await app.useTemplate('Full body');
+    await app.tab('Programs');
+    await app.tap('Full body');
+    const handle = await app.button('Drag Squat').first().boundingBox();
+    await page.mouse.move(handle.x + 20, handle.y + 20);
+    await page.mouse.down();
+    await page.waitForTimeout(300);
+    await page.mouse.move(handle.x + 20, handle.y + 90, { steps: 20 });
+    await page.waitForTimeout(300);
+    await page.mouse.up();
+    await page.waitForTimeout(1500);
+    await app.restart(page.url());
+    await expect(plannedNames(page).first()).toContainText('Bench press');
+
+    await app.tap('Options for Barbell row', 'Move up');
+    await expect(plannedNames(page).nth(1)).toContainText('Barbell row');
+    await app.tap('Bench press');
+    await app.fill({ Sets: 21, 'Reps from': 3, 'Rest between sets': '2 min' });
+    await app.tap('Save');
+    await expect(app.text('The most is 20.')).toBeVisible();
+    await app.fill({ Sets: 5 });
+    await app.tap('Save', 'Options for Bench press', 'Replace');
+    await app.pickExercise('Dip');
+    await expect(plannedNames(page).first()).toHaveText('Dip5 × 3–8 reps · rest 2:00, then 3:00');
+});
+
+test('the builder guide makes a program, which is then extended, duplicated and deleted', async ({
+    app,
+    page,
+}) => {
+    await app.tab('Programs');
+    await app.tap(
+        'New',
+        'Builder guide',
+        'Build muscle',
+        'Continue',
+        '2',
+        'Continue',
+        'Home',
+        'Continue',
+    );
+    await app.tap('Remove Push-up', 'Save program', 'Build muscle', 'Add day');
+    await app.fill({ 'Day name': 'Pool' });
+    await app.tap('Save');
+    await app.button('Add exercise').last().click();
+    await app.pickExercise('Backstroke');
+    await app.tap('Backstroke');
+    await app.fill({ Distance: '50 yd', 'Target pace': '1:40' });
+    await app.tap('Save');
+    await expect(plannedNames(page).last()).toContainText('8 × 50 yd at 1:40/100 yd');
+
+    await app.tap(
+        'Back',
+        'Options for Build muscle',
+        'Duplicate',
+        'Options for Build muscle (copy)',
+        'Set active',
+    );
+    await expect(page.getByTestId('program').filter({ hasText: 'Active' })).toContainText(
+        '(copy)Mixed · 3 days',
+    );
+    await app.tap('Options for Build muscle (copy)', 'Delete', 'Delete');
+    await app.tab('Today');
+    await expect(app.button('Create program')).toBeVisible();
+});
+
+test('the guide searches, and a card has history, charts, notes and a link', async ({
+    app,
+    page,
+}) => {
+    await app.logLift('Squat', [[80, 5]]);
+    await app.tab('Guide');
+    await app.tap('Calves');
+    await expect(app.button('Calf raise')).toBeVisible();
+    await expect(app.button('Bench press')).toBeHidden();
+    await app.tap('All');
+    await app.fill({ 'Search exercises': 'sqüat' });
+    await app.tap('Squat');
+    await expect(page.getByRole('img', { name: 'Best weight, at best 80 kg' })).toBeVisible();
+    await expect(app.text('80 kg × 5')).toBeVisible();
+    await app.fill({ Notes: 'Rack at 7' });
+    await app.tap('Add link');
+    await app.fill({ 'Video link': 'javascript:alert(1)' });
+    await app.tap('Save');
+    await expect(page.getByRole('alert')).toContainText('http');
+    await app.fill({ 'Video link': 'https://example.org/squat.mp4' });
+    await app.tap('Save');
+    await app.restart('/exercise/squat');
+    await expect(app.field('Notes')).toHaveValue('Rack at 7');
+    await expect(app.button('Play link')).toBeVisible();
+});
+
+test('a custom exercise is added, and deleting it leaves history whole', async ({ app }) => {
+    await app.tab('Guide');
+    await app.tap('Add custom exercise');
+    await app.fill({ Name: 'Sled drag', Technique: 'Lean back.' });
+    await app.tap('Quads', 'Save');
+    await app.tab('Today');
+    await app.logLift('Sled drag', [[60, 10]]);
+    await app.tab('Guide');
+    await app.fill({ 'Search exercises': 'sled' });
+    await app.tap('Sled drag', 'Edit exercise', 'Delete', 'Delete');
+    await expect(app.button('Sled drag')).toBeHidden();
+    await app.tab('History');
+    await app.text('1 set · 600 kg').click();
+    await expect(app.page.getByRole('heading', { name: 'Sled drag' })).toBeVisible();
+});
+
+for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
+    test.describe(timezoneId, () => {
+        test.use({ timezoneId });
+
+        test('History puts a Sunday in its week and marks it in the month', async ({
+            app,
+            page,
+        }) => {
+            await page.getByLabel('Date', { exact: true }).fill('2025-01-05');
+            await app.logRun('5', '2500');
+            await app.logLift('Squat', [[80, 5]]);
+            await app.tab('History');
+            await page.getByLabel('Jump to date').fill('2025-01-01');
+            await app.tap('Week');
+            await expect(app.text('30 Dec – 5 Jan 2025')).toBeVisible();
+            for (const name of [
+                'Sessions: 2',
+                'Volume: 400 kg',
+                'Cardio distance: 5 km',
+                'Swim distance: —',
+            ]) {
+                await expect(page.getByRole('group', { name })).toBeVisible();
+            }
+            await app.tap('Month', 'Previous month');
+            await expect(app.button('Monday 30 December 2024')).toBeVisible();
+            await app.tap('Next month', 'Sunday 5 January 2025, trained');
+            await expect(app.text('5 km at 5:00/km')).toBeVisible();
+        });
+    });
+}
