@@ -10,10 +10,11 @@ export async function exportDatabase(connection: DeviceConnection, path: string)
 }
 
 /** Opens a working copy; where there is no file, an empty database. */
-export function openDatabaseAt(path: string): Promise<DeviceConnection> {
-    const nativePath = nativeDestination(path);
-    const slash = nativePath.lastIndexOf('/');
-    return openConnection(nativePath.slice(slash + 1), nativePath.slice(0, slash));
+export async function openDatabaseAt(path: string): Promise<DeviceConnection> {
+    // expo-sqlite parses its path as a URL on both platforms, so it is given a real one.
+    const uri = await files.uriOf(path);
+    const slash = uri.lastIndexOf('/');
+    return openConnection(uri.slice(slash + 1), uri.slice(0, slash));
 }
 
 /** Copies the diary's file byte for byte, whether or not SQLite can read it. */

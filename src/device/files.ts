@@ -21,7 +21,7 @@ function withHandle<T>(path: string, mode: FileMode, work: (handle: FileHandle) 
     }
 }
 
-/** SQLite and the ZIP library take plain paths, and decode no percent signs. */
+/** SQLite's VACUUM INTO and the ZIP library take plain paths, and decode no percent signs. */
 export const nativePathOf = (path: string) =>
     decodeURIComponent(fileAt(path).uri.replace(/^file:\/\//, ''));
 

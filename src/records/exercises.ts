@@ -5,6 +5,7 @@ import { exercises, plannedExercises, sessionExercises } from '@/db/schema';
 import { upsert } from '@/db/upsert';
 import { newId } from '@/device/id';
 import {
+    foldText,
     nameKey,
     newCustomExercise,
     type ExerciseBrief,
@@ -34,8 +35,9 @@ export async function listExercises(db: Db): Promise<ExerciseBrief[]> {
         .select(briefColumns)
         .from(exercises)
         .where(eq(exercises.isArchived, false));
-    const collator = new Intl.Collator('en');
-    return rows.sort((a, b) => collator.compare(a.name, b.name));
+    // Not Intl.Collator, which on Android crosses into Java for every comparison.
+    const keyed = rows.map((row) => ({ row, key: foldText(row.name) }));
+    return keyed.sort((a, b) => (a.key < b.key ? -1 : 1)).map(({ row }) => row);
 }
 
 /** Stores those that are missing as custom exercises, and brings archived ones back. */

@@ -96,6 +96,15 @@ export function newEntry(
     );
 }
 
+/** Swaps an entry's exercise for one of the same type. Segments still to do take its stroke. */
+export const withExercise = (entry: Entry, exercise: ExerciseBrief): Entry => ({
+    ...entry,
+    exercise,
+    segments: entry.segments.map((row) =>
+        isCompleted(row) ? row : { ...row, stroke: exercise.defaultStroke ?? row.stroke },
+    ),
+});
+
 /** The row that "Add" gives: the one above again, but a repeat's time is its own. */
 export function rowToAppend(entry: Entry, { newId, settings }: RowKit): Row {
     if (entry.exercise.type === 'strength') {

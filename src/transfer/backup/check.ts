@@ -90,10 +90,7 @@ export async function checkBackup(zipPath: string, { folder: workFolder, open }:
     checkVersion(manifest.schemaVersion);
 
     await unpack(zipPath, folder, [entries.database]);
-    // A wrapping folder's name is the user's, and SQLite would read a % or # in it as part of a URL.
-    const databasePath = `${workFolder}/checked.sqlite`;
-    await files.move(`${folder}/${entries.database.unpacked}`, databasePath);
-    const database = await open(databasePath);
+    const database = await open(`${folder}/${entries.database.unpacked}`);
     await checkDatabase(database, manifest);
     return { manifest, database, folder, videos: entries.videos };
 }

@@ -1,14 +1,18 @@
 import { mkdirSync } from 'node:fs';
+import { dirname } from 'node:path';
+import { fileURLToPath } from 'node:url';
 
 import { backup, DatabaseSync } from '@photostructure/sqlite';
 
 import { phone } from './phone';
 
 /** Real SQLite on a real file. Like the library, it creates a missing file and opens junk. */
-export async function openDatabaseAsync(name, _options, directory = `${phone.documents}/SQLite`) {
+export async function openDatabaseAsync(name, _options, directoryUrl) {
     phone.onCall('open', name);
-    mkdirSync(directory, { recursive: true });
-    const path = `${directory}/${name}`;
+    const path = directoryUrl
+        ? fileURLToPath(`${directoryUrl}/${name}`)
+        : `${phone.documents}/SQLite/${name}`;
+    mkdirSync(dirname(path), { recursive: true });
     const sqlite = new DatabaseSync(path, {
         enableForeignKeyConstraints: false,
         enableDoubleQuotedStringLiterals: true,

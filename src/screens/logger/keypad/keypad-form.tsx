@@ -1,13 +1,12 @@
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/buttons/button';
-import { Screen } from '@/components/layout/screen';
 import { Column, Row } from '@/components/layout/stacks';
+import { StepScreen } from '@/components/layout/step-screen';
 import { Caption, ErrorText } from '@/components/text';
 import { NO_VALUE } from '@/domain/format';
 import { cycleUnit, pressKey, showAsClock, splitUnit } from '@/domain/typing/keys';
 import type { Reading } from '@/domain/typing/reading';
-import { useBackButton } from '@/hooks/use-back-button';
 import { describeProblem } from '@/locale/problems';
 import { GUTTER, themedStyles, useColors } from '@/theme';
 
@@ -51,7 +50,6 @@ export function KeypadForm<Name extends string>(props: KeypadFormProps<Name>) {
     const [wasSubmitted, setWasSubmitted] = useState(false);
     const focused = fields.find(({ name }) => name === focus.name) ?? fields[0];
     const close = () => logger.setState({ panel: null });
-    useBackButton(close);
 
     const select = (name: Name) => setFocus({ name, isSelected: true });
     const selectNext = () => select((fields[fields.indexOf(focused) + 1] ?? fields[0]).name);
@@ -85,7 +83,7 @@ export function KeypadForm<Name extends string>(props: KeypadFormProps<Name>) {
     );
 
     return (
-        <Screen title={title} onBack={close} footer={keypad}>
+        <StepScreen title={title} onBack={close} footer={keypad}>
             <Column>
                 <Row wraps gap={GAP}>
                     {fields.map((field) => {
@@ -137,7 +135,7 @@ export function KeypadForm<Name extends string>(props: KeypadFormProps<Name>) {
                 })}
             </Column>
             {children}
-        </Screen>
+        </StepScreen>
     );
 }
 

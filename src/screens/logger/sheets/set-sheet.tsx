@@ -27,7 +27,9 @@ export function SetSheet({ rowId }: { rowId: string }) {
                 <Chip
                     label={t('logger:timed')}
                     isOn={set.isTimed}
-                    onPress={() => saveRows(logger, [withTimed(set, !set.isTimed)])}
+                    onPress={() =>
+                        saveRows(logger, [withTimed(set, !set.isTimed)], t('logger:measureChanged'))
+                    }
                 />
             </Row>
             <Caption>{t('logger:setHelp')}</Caption>

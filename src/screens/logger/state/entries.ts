@@ -1,6 +1,6 @@
 import type { ExerciseBrief } from '@/domain/exercise';
 import { findEntry } from '@/domain/workout/edit';
-import { copyLast, newEntry } from '@/domain/workout/entries';
+import { copyLast, newEntry, withExercise } from '@/domain/workout/entries';
 import { isCompleted, rowsOf, type Entry, type Workout } from '@/domain/workout/model';
 import { withPool } from '@/domain/workout/segments';
 import { t } from '@/locale';
@@ -38,7 +38,7 @@ export async function addExercise(logger: Logger, exercise: ExerciseBrief) {
 /** Swaps the exercise and keeps its rows and targets. The picker offers only the same type. */
 export async function replaceExercise(logger: Logger, entryId: string, exercise: ExerciseBrief) {
     await refreshLastTime(logger, exercise);
-    editEntry(logger, entryId, (entry) => ({ ...entry, exercise }), {
+    editEntry(logger, entryId, (entry) => withExercise(entry, exercise), {
         undoable: t('logger:replacedWith', { name: exercise.name }),
     });
 }

@@ -20,8 +20,8 @@ export const rowKit = (logger: Logger): RowKit => ({
 export const lastEntry = ({ workout, lastTime }: LoggerState, entry: Entry) =>
     lastTimeOf(workout, entry, lastTime);
 
-export const saveRows = (logger: Logger, rows: readonly Row[]) =>
-    edit(logger, (workout) => replaceRows(workout, rows));
+export const saveRows = (logger: Logger, rows: readonly Row[], undoable?: string) =>
+    edit(logger, (workout) => replaceRows(workout, rows), { undoable });
 
 /** Ticks a row, accepting its hints and starting its rest; or takes the tick back. */
 export function toggleRow(logger: Logger, rowId: string) {
