@@ -36,6 +36,7 @@ describe('a reply reads as the clean file', () => {
                 .replace('{', '{ // it’s v1 {\n')
                 .replace('"kind"', '/* ] it\'s mixed... */ "kind"'),
         ],
+        ['with a comma missing', clean.replace('"sets": 3,', '"sets": 3')],
         ['with numbers as text', clean.replace(/: (\d+)/g, ': "$1"')],
         [
             'with capitals',
@@ -161,6 +162,11 @@ describe('a reply is refused', () => {
             'with two different programs',
             `${clean} or ${clean.replace('Iron', 'Steel')}`,
             /2 different/,
+        ],
+        [
+            'with hundreds of commas missing',
+            `{"programs": [${'"a" '.repeat(400_000)}]}`,
+            /commas are missing/,
         ],
         ['without JSON', 'I am sorry, I cannot help.', /No JSON/],
         ['in UTF-16', Buffer.from(clean, 'utf16le').toString(), /UTF-8/],

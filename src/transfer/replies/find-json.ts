@@ -22,29 +22,42 @@ const TOKEN = new RegExp(
     'g',
 );
 
+// The repair copies its whole output for each comma that it adds or drops, so trailing commas are
+// dropped here and missing ones are capped.
+const MOST_MISSING_COMMAS = 200;
+const BARE_NEIGHBOURS = /[^\s,:]\s+(?=[^\s,:])/g;
+
 interface Span {
     json: string;
     end: number;
     isClosed: boolean;
     /** It has "..." where content was left out. */
     isElided: boolean;
+    missingCommas: number;
 }
 
 function spanFrom(text: string, start: number): Span {
-    const span = { json: '', end: start, isClosed: false, isElided: false };
-    let depth = 0;
+    const span = { json: '', end: start, isClosed: false, isElided: false, missingCommas: 0 };
+    let [depth, gap, previous] = [0, '', '{'];
     TOKEN.lastIndex = start;
     for (let match; !span.isClosed && (match = TOKEN.exec(text));) {
         const [token] = match;
-        if (token === '{' || token === '[') depth += 1;
-        if (token === '}' || token === ']') depth -= 1;
-        // A bare 8-12 or 4:30 is text that lacks its quotes.
-        span.json +=
-            text.slice(span.end, match.index) +
-            (token[0] === ':' ? `:"${token.slice(1).trim()}"` : token);
+        gap += text.slice(span.end, match.index);
         span.end = TOKEN.lastIndex;
+        if (token.startsWith('/')) continue;
+
+        const closes = token === '}' || token === ']';
+        // A bare 8-12 or 4:30 is text that lacks its quotes.
+        const isBareText = token.startsWith(':');
+        const isSeparated =
+            closes || isBareText || '{['.includes(previous) || /[,:]/.test(gap.trimEnd().slice(-1));
+        span.json += closes ? gap.trimEnd().replace(/,$/, '') : gap;
+        span.json += isBareText ? `:"${token.slice(1).trim()}"` : token;
+        span.missingCommas += (isSeparated ? 0 : 1) + (gap.match(BARE_NEIGHBOURS)?.length ?? 0);
         span.isElided ||= token === '...' || token === '…';
+        depth += closes ? -1 : Number('{['.includes(token));
         span.isClosed = depth === 0;
+        [gap, previous] = ['', token];
     }
     return span.isClosed ? span : { ...span, end: text.length };
 }
@@ -89,6 +102,9 @@ export function findJson(reply: string, key: string): unknown {
             candidates.length > 0 ? t('ai:reply.elided') : t('ai:reply.noJson', { key }),
         );
     if (json.includes('\ufffd')) throw new Refusal(t('ai:reply.notUtf8'));
+    if (candidates.some(({ missingCommas }) => missingCommas > MOST_MISSING_COMMAS)) {
+        throw new Refusal(t('ai:reply.missingCommas', { limit: MOST_MISSING_COMMAS }));
+    }
     try {
         return JSON.parse(jsonrepair(json));
     } catch (error) {

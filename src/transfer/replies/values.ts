@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 
 import { LIMITS } from '@/domain/limits';
 import { Refusal } from '@/domain/refusal';
-import { accept, reject, required, type Reader, type Reading } from '@/domain/typing/reading';
+import { accept, reject, required, tidy, type Reader, type Reading } from '@/domain/typing/reading';
 import { t } from '@/locale';
 import { describeProblem } from '@/locale/problems';
 
@@ -48,7 +48,7 @@ export const readName: Reader<string> = (text) => {
 export const readWord =
     <Word extends string>(words: readonly Word[]): Reader<Word> =>
     (text) => {
-        const typed = text.trim().toLowerCase();
+        const typed = tidy(text);
         const word = words.find((known) => typed === known || typed === `${known}s`);
         return word || !typed
             ? accept(word ?? null)
