@@ -104,7 +104,7 @@ test('the guide searches, and a card has history, charts, notes and a link', asy
     await app.tap('All');
     await app.fill({ 'Search exercises': 'sqüat' });
     await app.tap('Squat');
-    await expect(page.getByRole('img', { name: 'Best weight, at best 80 kg' })).toBeVisible();
+    await expect(page.getByRole('img', { name: 'Best weight: 80 kg' })).toBeVisible();
     await expect(app.text('80 kg × 5')).toBeVisible();
     await app.fill({ Notes: 'Rack at 7' });
     await app.tap('Add link');

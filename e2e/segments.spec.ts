@@ -198,3 +198,19 @@ test('a real swim, keyed in across a reload, gives the watch’s paces', async (
     await expect(app.text('2750 yd at 1:37/100 yd')).toBeVisible();
     await expect(page.getByRole('group', { name: 'Breaststroke: 1:56/100 yd' })).toBeVisible();
 });
+
+test('a long workout resumes with its active row in view', async ({ app, page }) => {
+    await app.tap('Free session', 'Cardio', 'Repeat');
+    await app.keys('1o');
+    await app.tap(
+        'Add block',
+        'Options for 100 × 400 m',
+        'Duplicate',
+        'Options for 100 × 400 m',
+        'Tick every repeat',
+    );
+    await expect(app.row('segment 101')).toBeInViewport();
+    await app.restart(page.url());
+    await expect(app.row('segment 101')).toBeInViewport();
+    await expect(app.totals).toContainText('40 km');
+});

@@ -8,7 +8,7 @@ export interface TextProps extends NativeTextProps {
 }
 
 // Large type is already readable, and would otherwise push controls off a small screen.
-const LARGEST_SCALE = { title: 1.2, figure: 1.2, section: 1.5, label: 1.3 } as const;
+const LARGEST_SCALE = { title: 1.2, figure: 1.2, section: 1.5, label: 1.3, caption: 1.7 } as const;
 
 export function Text({ variant = 'body', color = 'text', style, ...props }: TextProps) {
     const colors = useColors();

@@ -30,8 +30,11 @@ export const formatHours = (minutes: number) =>
 
 export const formatWeight = (kg: number, unit: WeightUnit) => `${fromKg(kg, unit)} ${unit}`;
 
-export const formatVolume = (kg: number, unit: WeightUnit) =>
-    `${roundTo(fromKg(kg, unit), 1)} ${unit}`;
+/** 412.5 kg or, once it runs to five digits, 18,943 kg. */
+export function formatVolume(kg: number, unit: WeightUnit): string {
+    const volume = roundTo(fromKg(kg, unit), 1);
+    return `${volume < 10_000 ? volume : Math.round(volume).toLocaleString('en')} ${unit}`;
+}
 
 /** A row's distance, exactly as it was typed. */
 export const formatDistance = (metres: number, unit: DistanceUnit) =>

@@ -55,13 +55,15 @@ export const extentOf = (values: readonly number[]) => ({
     max: values.reduce((max, value) => Math.max(max, value), -Infinity),
 });
 
-/** Thins a series to about `most` points, keeping its ends and each stretch's low and high. */
-export function thinSeries(points: readonly Point[], most: number): readonly Point[] {
-    if (points.length <= most) return points;
-    const stretches = chunksOf(points, Math.ceil((points.length * 2) / most));
-    return stretches.flatMap((stretch) => {
-        const { min, max } = extentOf(stretch.map(({ y }) => y));
-        const kept = [min, max].map((y) => stretch.find((point) => point.y === y));
+/** Cuts a long series into stretches, and keeps its ends and the named extremes of each. */
+export function thinSeries(
+    points: readonly Point[],
+    stretches: number,
+    extremes: ('min' | 'max')[],
+): Point[] {
+    return chunksOf(points, Math.ceil(points.length / stretches) || 1).flatMap((stretch) => {
+        const extent = extentOf(stretch.map(({ y }) => y));
+        const kept = extremes.map((extreme) => stretch.find(({ y }) => y === extent[extreme]));
         kept.push(points[0], points.at(-1));
         return stretch.filter((point) => kept.includes(point));
     });

@@ -70,8 +70,8 @@ test('settings default from the region, and a bad stored value gets its default'
 describe('series', () => {
     test('thin to a few points without losing a peak or an end', () => {
         const points = times(3650, (x) => ({ x, y: x === 1234 ? 99 : x % 7 }));
-        const thinned = thinSeries(points, 240);
-        expect(thinned.length).toBeLessThanOrEqual(242);
+        const thinned = thinSeries(points, 60, ['max']);
+        expect(thinned.length).toBeLessThanOrEqual(62);
         expect(thinned).toEqual(expect.arrayContaining([points[0], points[1234], points[3649]]));
     });
 

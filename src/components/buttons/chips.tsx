@@ -10,7 +10,12 @@ export function Chip({ label, isOn, style, ...props }: TouchableProps & { label:
     const styles = useStyles();
     return (
         <Touchable isOn={isOn} {...props} style={[styles.chip, isOn && styles.on, style]}>
-            <Text variant="caption" color={isOn ? 'background' : 'text'} style={styles.label}>
+            <Text
+                variant="caption"
+                maxFontSizeMultiplier={1.4}
+                color={isOn ? 'background' : 'text'}
+                style={styles.label}
+            >
                 {label}
             </Text>
         </Touchable>

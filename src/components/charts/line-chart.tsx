@@ -7,7 +7,7 @@ import { useColors } from '@/theme';
 
 import { ChartFrame, PLOT_INSET, type ChartProps } from './chart-frame';
 
-const MOST_POINTS = 240;
+const STRETCHES = 60;
 const MOST_DOTS = 30;
 
 interface LineChartProps extends Omit<ChartProps, 'ends'> {
@@ -19,18 +19,20 @@ interface LineChartProps extends Omit<ChartProps, 'ends'> {
     isLowerBetter?: boolean;
 }
 
-const toPoints = (series: readonly DatedValue[]) =>
-    thinSeries(
-        series.map(({ date, value }) => ({ x: dayNumber(date), y: value })),
-        MOST_POINTS,
-    );
-
 /** Values over time, from a single point to ten years of them. */
 export function LineChart({ series, trend, isLowerBetter, ...chart }: LineChartProps) {
     const colors = useColors();
     const [first, last] = [series[0], series.at(-1)];
     if (!first || !last) return null;
 
+    // Over years, progress is the best of each stretch; a series with a trend keeps its spread.
+    const best = isLowerBetter ? 'min' : 'max';
+    const toPoints = (values: readonly DatedValue[]) =>
+        thinSeries(
+            values.map(({ date, value }) => ({ x: dayNumber(date), y: value })),
+            STRETCHES,
+            trend ? ['min', 'max'] : [best],
+        );
     const points = toPoints(series);
     const { min, max } = extentOf(points.map(({ y }) => y));
     const firstDay = dayNumber(first.date);

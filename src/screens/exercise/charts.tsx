@@ -81,7 +81,7 @@ export function DistanceCharts({ exerciseId, sport }: { exerciseId: string; spor
         range,
         7,
     ).map((week) => sumOf(week, Number));
-    const most = formatMetres(extentOf(weeks).max);
+    const most = t('guide:most', { value: formatMetres(extentOf(weeks).max) });
 
     return (
         <>
@@ -89,7 +89,7 @@ export function DistanceCharts({ exerciseId, sport }: { exerciseId: string; spor
                 title={t('guide:paceOverTime')}
                 series={seriesOf(days, (day) => paceSeconds(day.pacedSec, day.pacedM, unit))}
                 formatValue={paceClock}
-                formatBest={(pace) => formatPace(pace, unit)}
+                formatBest={(pace) => t('guide:best', { value: formatPace(pace, unit) })}
                 isLowerBetter
             />
             {weeks.some(Boolean) && (

@@ -127,4 +127,4 @@ export function SettingsScreen() {
     );
 }
 
-const styles = StyleSheet.create({ label: { flexGrow: 1, minWidth: 80 } });
+const styles = StyleSheet.create({ label: { flexGrow: 1, flexBasis: 80 } });

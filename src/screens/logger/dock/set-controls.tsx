@@ -7,7 +7,7 @@ import { Chip } from '@/components/buttons/chips';
 import { Stepper } from '@/components/buttons/stepper';
 import { Row } from '@/components/layout/stacks';
 import { Text } from '@/components/text';
-import { formatClock, formatWeight, NO_VALUE } from '@/domain/format';
+import { formatClock, formatWeight } from '@/domain/format';
 import { effortField } from '@/domain/workout/fields';
 import type { SetRow } from '@/domain/workout/model';
 import { acceptHint, effortOf, hintFor, typedKg } from '@/domain/workout/sets';
@@ -27,7 +27,7 @@ const derive = ({ entry, index, last }: RowSource<SetRow>) => ({
 
 function describeEffort(set: SetRow): string {
     const effort = effortOf(set);
-    if (effort === null) return NO_VALUE;
+    if (effort === null) return t(`logger:field.${effortField(set)}`);
     return set.isTimed ? formatClock(effort) : t('workout.reps', { count: effort });
 }
 
@@ -49,7 +49,7 @@ export function SetControls() {
                 <Stepper
                     fills
                     name={t('logger:field.weight').toLowerCase()}
-                    value={kg ? formatWeight(kg, weightUnit) : NO_VALUE}
+                    value={kg ? formatWeight(kg, weightUnit) : t('logger:noLoad')}
                     onStep={(step) => stepField(logger, 'weight', step)}
                 />
                 <Stepper

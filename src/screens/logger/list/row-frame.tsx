@@ -64,10 +64,10 @@ export function RowFrame(props: RowFrameProps) {
             {problem && <ErrorText style={styles.details}>{problem.message}</ErrorText>}
             {!problem && Boolean(details || aside) && (
                 <Row style={styles.details}>
-                    <Caption color={dim} style={[fill, styles.small]}>
+                    <Caption color={dim} maxFontSizeMultiplier={1.3} style={[fill, styles.small]}>
                         {details}
                     </Caption>
-                    <Caption color={dim} style={styles.small}>
+                    <Caption color={dim} maxFontSizeMultiplier={1.3} style={styles.small}>
                         {aside}
                     </Caption>
                 </Row>

@@ -12,7 +12,7 @@ import { closeSheet } from '@/stores/overlays';
 import { RpePicker } from '../dock/rpe-picker';
 import { useLogger, useLoggerState } from '../state/context';
 import { now } from '../state/logger';
-import { saveRows } from '../state/rows';
+import { moveOn, saveRows } from '../state/rows';
 import { EffortChoices } from './effort-choices';
 import { RestKind, restLabel } from './rest-kind';
 import { RowToolbar } from './row-toolbar';
@@ -46,6 +46,7 @@ export function SegmentSheet({ rowId, isBlock }: { rowId: string; isBlock?: bool
             logger,
             rows.map((segment) => countIfMeasured(segment, now())),
         );
+        moveOn(logger);
     }
 
     return (

@@ -56,6 +56,15 @@ export function toggleRow(logger: Logger, rowId: string) {
     });
 }
 
+/** Hides the keypad and makes the next row still to do the active one. */
+export function moveOn(logger: Logger) {
+    const { workout, activeRowId } = logger.getState();
+    logger.setState({
+        typing: null,
+        activeRowId: nextPendingRow(workout, activeRowId)?.id ?? activeRowId,
+    });
+}
+
 /** Clones an entry's last row. A new segment is there to be typed into, so its keypad opens. */
 export function appendRow(logger: Logger, entryId: string) {
     const entry = logger.getState().workout.entries.find(({ id }) => id === entryId);
