@@ -1,11 +1,6 @@
 import { nameKey } from './exercise';
-import {
-    withDays,
-    type PlannedItem,
-    type Prescription,
-    type Program,
-    type ProgramDay,
-} from './program';
+import type { PlannedItem, Prescription, Program, ProgramDay } from './program';
+import { withDays } from './program-edit';
 
 export type ProgramContent = Pick<Program, 'name' | 'kind' | 'days'>;
 

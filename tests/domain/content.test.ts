@@ -5,7 +5,8 @@ import { templatesFor } from '@/content/templates';
 import { GOALS, suggestDays } from '@/content/templates/suggestions';
 import { MUSCLE_GROUPS, nameKey } from '@/domain/exercise';
 import { createExerciseSearch } from '@/domain/exercise-search';
-import { LOCATIONS, repsFault, withDays } from '@/domain/program';
+import { LOCATIONS, repsFault } from '@/domain/program';
+import { withDays } from '@/domain/program-edit';
 
 test('the guide has at least 80 exercises, each with its own id, name and text', () => {
     expect(GUIDE.length).toBeGreaterThanOrEqual(80);

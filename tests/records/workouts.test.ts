@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { guideExercise } from '@/content/guide';
-import { withDays } from '@/domain/program';
+import { withDays } from '@/domain/program-edit';
 import { readDistance, readWeight } from '@/domain/typing/numbers';
 import { racesFor } from '@/domain/workout/bests';
 import { replaceRows } from '@/domain/workout/edit';

@@ -19,7 +19,7 @@ export function killApp() {
 }
 
 /** Switches to a new, empty phone. Its path needs percent-encoding, as a real one may. */
-export function newPhone() {
+function newPhone() {
     killApp();
     const folder = mkdtempSync(join(tmpdir(), 'diary test é '));
     folders.push(folder);

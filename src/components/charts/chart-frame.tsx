@@ -7,7 +7,7 @@ import { useColors } from '@/theme';
 import { Column, Row } from '../layout/stacks';
 import { Text } from '../text';
 
-export const PLOT_HEIGHT = 132;
+const PLOT_HEIGHT = 132;
 /** Room for a dot or a round cap at the edge of the plot. */
 export const PLOT_INSET = 6;
 

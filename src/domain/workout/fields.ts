@@ -40,7 +40,7 @@ function typeIntoSet(set: SetRow, field: Field, text: string, units: Units): Typ
 }
 
 /** A row already in km or miles stays so; any other bare number follows the settings or pool. */
-export function bareUnitOf(entry: Entry, { distanceM, distanceUnit }: SegmentRow, road: RoadUnit) {
+function bareUnitOf(entry: Entry, { distanceM, distanceUnit }: SegmentRow, road: RoadUnit) {
     const isRoadUnit = distanceUnit === 'km' || distanceUnit === 'mi';
     return distanceM && isRoadUnit ? distanceUnit : usualUnitOf(entry, road);
 }

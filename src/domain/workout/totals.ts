@@ -22,7 +22,7 @@ export function overallPace(segments: readonly SegmentRow[], unit: PaceUnit): nu
 }
 
 /** Miles and yards rule a total when they make up most of its distance. */
-export function sharedPaceUnit(sport: Sport, segments: readonly SegmentRow[], road: RoadUnit) {
+function sharedPaceUnit(sport: Sport, segments: readonly SegmentRow[], road: RoadUnit) {
     const imperial = sport === 'swim' ? 'yd' : 'mi';
     const lead = sumOf(
         segments,

@@ -21,7 +21,7 @@ function checkSize({ days }: Program) {
 }
 
 /** Stores a whole program. Days keep their ids, so workouts stay linked to them. */
-export async function saveProgram(db: Db, program: Program): Promise<void> {
+async function saveProgram(db: Db, program: Program): Promise<void> {
     checkSize(program);
     const { days, ...head } = program;
     const dayIds = days.map(({ id }) => id);

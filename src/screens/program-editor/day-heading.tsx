@@ -11,7 +11,8 @@ import { openMenu } from '@/components/overlays/menu';
 import { moveItems } from '@/components/overlays/move-items';
 import { Caption, Text } from '@/components/text';
 import { moveItem } from '@/domain/lists';
-import { withDays, type Program, type ProgramDay } from '@/domain/program';
+import type { Program, ProgramDay } from '@/domain/program';
+import { withDays } from '@/domain/program-edit';
 import { t } from '@/locale';
 import { confirmDanger } from '@/stores/overlays';
 

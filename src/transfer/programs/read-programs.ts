@@ -6,7 +6,8 @@ import {
     type ExerciseType,
 } from '@/domain/exercise';
 import { LIMITS } from '@/domain/limits';
-import { kindOf, LOCATIONS, PROGRAM_KINDS, type Rests } from '@/domain/program';
+import { LOCATIONS, PROGRAM_KINDS, type Rests } from '@/domain/program';
+import { kindOf } from '@/domain/program-edit';
 import type { ProgramContent } from '@/domain/program-diff';
 
 import { findJson } from '../replies/find-json';

@@ -15,7 +15,7 @@ export function explain(problem: string, value: unknown): string {
 }
 
 /** Reads a JSON value, given as a number or as text, with one of the logger's readers. */
-export function readValue<T>(value: unknown, read: Reader<T>): Reading<T> {
+function readValue<T>(value: unknown, read: Reader<T>): Reading<T> {
     const isScalar = typeof value === 'string' || typeof value === 'number';
     return value === undefined || value === null || isScalar
         ? read(String(value ?? ''))
