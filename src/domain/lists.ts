@@ -1,9 +1,12 @@
 export const sumOf = <T>(items: readonly T[], amount: (item: T) => number | null) =>
     items.reduce((sum, item) => sum + (amount(item) ?? 0), 0);
 
+/** A list with at least one item. */
+export type Run<T> = [T, ...T[]];
+
 /** Hermes has no `Map.groupBy`. */
-export function groupBy<T, Key>(items: readonly T[], keyOf: (item: T) => Key): Map<Key, T[]> {
-    const groups = new Map<Key, T[]>();
+export function groupBy<T, Key>(items: readonly T[], keyOf: (item: T) => Key): Map<Key, Run<T>> {
+    const groups = new Map<Key, Run<T>>();
     for (const item of items) {
         const key = keyOf(item);
         const group = groups.get(key);
@@ -12,8 +15,6 @@ export function groupBy<T, Key>(items: readonly T[], keyOf: (item: T) => Key): M
     }
     return groups;
 }
-
-export type Run<T> = [T, ...T[]];
 
 /** Splits a list wherever two neighbours do not belong together. */
 export function runsOf<T>(items: readonly T[], together: (a: T, b: T) => boolean): Run<T>[] {

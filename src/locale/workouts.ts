@@ -1,4 +1,4 @@
-import { SPORTS, type ExerciseBrief, type Sport } from '@/domain/exercise';
+import type { ExerciseBrief, Sport } from '@/domain/exercise';
 import { formatClock, formatVolume } from '@/domain/format';
 import { WEIGHT_STEP, type RoadUnit, type Units, type WeightUnit } from '@/domain/units';
 import type { Race } from '@/domain/workout/bests';
@@ -7,7 +7,7 @@ import { formatSet } from '@/domain/workout/load';
 import type { Entry, SegmentRow, Workout } from '@/domain/workout/model';
 import type { Advice, RepTarget } from '@/domain/workout/recommendation';
 import { sportOf } from '@/domain/workout/segments';
-import { segmentsOfSport, trainingTotals } from '@/domain/workout/totals';
+import { disciplinesOf, trainingTotals } from '@/domain/workout/totals';
 
 import { t } from '.';
 
@@ -43,8 +43,8 @@ export function describeEntries(
     const facts = joinFacts([
         setCount > 0 && t('workout.sets', { count: setCount }),
         volumeKg > 0 && formatVolume(volumeKg, weightUnit),
-        ...SPORTS.map((sport) =>
-            describeSegments(sport, segmentsOfSport(entries, sport), distanceUnit),
+        ...disciplinesOf(entries).map(({ sport, segments }) =>
+            describeSegments(sport, segments, distanceUnit),
         ),
     ]);
     return facts || t('workout.nothingLogged');

@@ -6,9 +6,9 @@ import { toMetres } from '@/domain/units';
 import { lengthsOf, paceDoubt, restAfter } from '@/domain/workout/segments';
 import { analyseSplits } from '@/domain/workout/splits';
 import { overallPace, segmentTotals, trainingTotals } from '@/domain/workout/totals';
-import { describeSegments } from '@/locale/workouts';
+import { describeEntries, describeSegments } from '@/locale/workouts';
 
-import { entryOf, segment, times } from '../support/builders';
+import { entryOf, METRIC, segment, times } from '../support/builders';
 import { REAL_SWIM, watchPacePer100Yd } from '../support/real-swim';
 
 const trackWorkout = () => [
@@ -122,6 +122,15 @@ describe('totals', () => {
             'km',
         );
         expect([cardio.distanceM, cardio.overallPace, swim.distanceM]).toEqual([5000, 300, 400]);
+    });
+
+    test('never give a run and a ride one pace', () => {
+        const entries = [
+            entryOf('easy-run', [segment(2, 'km', 600)]),
+            entryOf('cycling', [segment(20, 'km', 2400)]),
+            entryOf('run', [segment(3, 'km', 900)]),
+        ];
+        expect(describeEntries(entries, METRIC)).toBe('5 km at 5:00/km · 20 km at 2:00/km');
     });
 
     test('are unchanged when a segment is split in two', () => {

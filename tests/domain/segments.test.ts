@@ -5,7 +5,8 @@ import {
     moveRows,
     repeatsOf,
 } from '@/domain/workout/blocks';
-import { copyLast, rowToAppend } from '@/domain/workout/entries';
+import { copyLast } from '@/domain/workout/copy-last';
+import { rowToAppend } from '@/domain/workout/entries';
 import { distanceText, fieldAfter, typeInto } from '@/domain/workout/fields';
 import { gapToPar, parFor, parTime } from '@/domain/workout/par';
 import { readRepeat, startingRepeat } from '@/domain/workout/repeat-form';
@@ -119,6 +120,12 @@ test('one value completes a row, and emptying it takes that back', () => {
     ).toBeNull();
 });
 
+test('a copied time does not follow its row to another distance', () => {
+    const place = { entry: entryOf('run'), row: segment(5, 'km', 1500, { completedAt: null }) };
+    const timeAfter = (text) => typeInto(place, 'distance', text, METRIC, NOW).row.timeSec;
+    expect([timeAfter('5'), timeAfter('6')]).toEqual([1500, null]);
+});
+
 describe('blocks', () => {
     const entry = entryOf('run', [planned(2000), ...block(3, 400), planned(1000)]);
     const repeats = entry.segments.slice(1, 4);
@@ -169,6 +176,21 @@ describe('blocks', () => {
         );
     });
 
+    test('of a program keep their count and target under Copy last', () => {
+        const today = entryOf('run', block(3, 400, { targetPaceSecPerKm: 220 }));
+        const copied = copyLast(
+            today,
+            entryOf('run', [segment(400, 'm', 90), segment(400, 'm', 91)]),
+            KIT.newId,
+            true,
+        );
+        expect(copied.segments.map((row) => [row.timeSec, row.targetPaceSecPerKm])).toEqual([
+            [90, 220],
+            [91, 220],
+            [91, 220],
+        ]);
+    });
+
     test('are read from the Repeat form, up to 100 repeats', () => {
         const swim = entryOf('swim', [], { poolUnit: 'yd' });
         const texts = { ...startingRepeat(swim, null, 'km').texts, rest: '145' };
@@ -187,6 +209,7 @@ describe('the pool', () => {
     test('steps by a length', () => {
         const entry = entryOf('swim', [], { poolLength: 25, poolUnit: 'yd' });
         expect(distanceText(stepDistance(entry, segment(100, 'yd', null), 1))).toBe('125 yd');
+        expect(distanceText(stepDistance(entry, segment(115, 'yd', null), 1))).toBe('125 yd');
     });
 
     test('changes the unit only of rows still to swim', () => {

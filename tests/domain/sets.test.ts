@@ -1,4 +1,5 @@
-import { copyLast, newEntry } from '@/domain/workout/entries';
+import { copyLast } from '@/domain/workout/copy-last';
+import { newEntry, swapExercise } from '@/domain/workout/entries';
 import { finishedVersion, untickedRows } from '@/domain/workout/finish';
 import { formatSet, volumeKg } from '@/domain/workout/load';
 import { recommend } from '@/domain/workout/recommendation';
@@ -23,6 +24,16 @@ describe('Copy last', () => {
             [80, 10],
         ]);
         expect(copied.sets.map(({ completedAt }) => completedAt)).toEqual([null, null, null]);
+    });
+
+    test('matches warm-ups and working sets apart', () => {
+        const entry = entryOf('squat', [set(40, 10, { isWarmUp: true }), pending()]);
+        expect(results(copyLast(entry, last, KIT.newId))).toEqual([
+            [40, 10],
+            [100, 5],
+            [90, 8],
+            [80, 10],
+        ]);
     });
 
     test('leaves completed rows alone', () => {
@@ -52,6 +63,12 @@ describe('hints', () => {
         expect(hintFor(entry, 1, last)).toEqual({ kg: 100, effort: 5 });
     });
 
+    test('never give a warm-up a working weight', () => {
+        expect(
+            hintFor(entryOf('squat', [pending(null, null, { isWarmUp: true })]), 0, last).kg,
+        ).toBeNull();
+    });
+
     test('fall back to the set above, then to the target', () => {
         const entry = entryOf('squat', [set(60, 6), pending()], { repsMin: 5 });
         expect(hintFor(entry, 1, null)).toEqual({ kg: 60, effort: 6 });
@@ -63,6 +80,14 @@ describe('hints', () => {
     });
 });
 
+test('a replaced exercise keeps the sets that are done, and the rest suit the new one', () => {
+    const entry = entryOf('squat', [set(100, 5), pending(100, 5)]);
+    expect(swapExercise(entry, entryOf('plank').exercise, KIT.newId)).toMatchObject([
+        { exercise: { id: 'squat' }, sets: [{ weightKg: 100 }] },
+        { exercise: { id: 'plank' }, sets: [{ weightKg: null, isTimed: true }] },
+    ]);
+});
+
 describe('load', () => {
     const profile = { id: 'p', name: 'Dumbbells', implements: 2, implementKg: 10, barKg: null };
 
@@ -72,8 +97,9 @@ describe('load', () => {
         expect(volumeKg([pair, pending(100, 5)])).toBe(450);
     });
 
-    test('adds the bar once, and survives dropping the equipment', () => {
-        const barbell = withEquipment(set(30, 5), { ...profile, barKg: 20 });
+    test('stays the same onto a bar and off it again', () => {
+        const barbell = withEquipment(set(80, 5), { ...profile, barKg: 20 });
+        expect(formatSet(barbell, 'kg')).toBe('2 × 30 kg + 20 kg × 5');
         expect(volumeKg([barbell])).toBe(400);
         expect(withEquipment(barbell, null)).toMatchObject({ weightKg: 80, implementKg: null });
     });

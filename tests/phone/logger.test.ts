@@ -81,6 +81,37 @@ test('a wrong value gets a message and never replaces the saved one, even key by
     expect((await stored()).sets[0].weightKg).toBe(80);
 });
 
+test('the stopwatch survives a double tap and a cancelled Finish, and yields to a typed time', async () => {
+    const stored = await openLogger([
+        entryOf(
+            'run',
+            times(2, () => segment(400, 'm', null, { completedAt: null })),
+        ),
+    ]);
+    await tap('Start stopwatch', 'Stop stopwatch');
+    await settle(5000);
+    await tap('Finish', 'Cancel');
+    expect(screen.getByLabelText('Stop stopwatch')).toBeTruthy();
+    await type('Time, segment 1', '132');
+    await tap('Finish', 'Leave it out');
+    expect((await stored()).segments).toMatchObject([{ timeSec: 92 }]);
+});
+
+test('a pace typed over a measured distance can be undone', async () => {
+    const stored = await openLogger([entryOf('run', [segment(5, 'km', 1500)])]);
+    for (const text of ['4', '45', '450']) await type('Pace, segment 1', text);
+    await tap('Undo');
+    expect((await stored()).segments).toMatchObject([{ distanceM: 5000, derived: null }]);
+});
+
+test('emptying a workout from History asks before it is deleted', async () => {
+    const { id } = await log(await newDiary(), [entryOf('run', [segment(5, 'km', null)])]);
+    await renderApp(`/workout/${id}`);
+    await type('Distance, segment 1', '');
+    await tap('Back');
+    expect(screen.getByText('Delete this workout?')).toBeTruthy();
+});
+
 test('a failed save is shown, the typing stays, and a retry stores it all', async () => {
     const stored = await openLogger([entryOf('squat', [set(80, 5)])]);
     phone.onCall = (_name, sql) => {

@@ -1,14 +1,21 @@
-import { SPORTS } from '@/domain/exercise';
 import type { Workout } from '@/domain/workout/model';
+import { disciplinesOf } from '@/domain/workout/totals';
 
 import { NewBests } from './new-bests';
 import { SportReport } from './sport-report';
 
-export const SegmentReports = ({ workout }: { workout: Workout }) => (
-    <>
-        <NewBests workout={workout} />
-        {SPORTS.map((sport) => (
-            <SportReport key={sport} sport={sport} entries={workout.entries} />
-        ))}
-    </>
-);
+export function SegmentReports({ workout }: { workout: Workout }) {
+    const disciplines = disciplinesOf(workout.entries);
+    return (
+        <>
+            <NewBests workout={workout} />
+            {disciplines.map((discipline) => (
+                <SportReport
+                    key={discipline.entries[0].id}
+                    discipline={discipline}
+                    isNamed={disciplines.length > 1}
+                />
+            ))}
+        </>
+    );
+}

@@ -1,4 +1,3 @@
-import type { Sport } from '@/domain/exercise';
 import { formatClock, formatTotalDistance } from '@/domain/format';
 import { sumOf } from '@/domain/lists';
 import { distanceUnitOf, formatPace, paceClock } from '@/domain/pace';
@@ -6,7 +5,7 @@ import { roundTo } from '@/domain/units';
 import { isCompleted, type Entry } from '@/domain/workout/model';
 import { lengthsOf } from '@/domain/workout/segments';
 import { analyseSplits } from '@/domain/workout/splits';
-import { segmentsOfSport, segmentTotals } from '@/domain/workout/totals';
+import { segmentTotals, type Discipline } from '@/domain/workout/totals';
 import { t } from '@/locale';
 import { describeSegments } from '@/locale/workouts';
 import { useSettings } from '@/stores/settings';
@@ -14,7 +13,7 @@ import { useSettings } from '@/stores/settings';
 import { BarChart } from '../charts/bar-chart';
 import { Card, Stat } from '../layout/card';
 import { Row } from '../layout/stacks';
-import { Text } from '../text';
+import { Caption, Text } from '../text';
 
 const countLengths = (entries: readonly Entry[]) =>
     sumOf(entries, (entry) =>
@@ -25,9 +24,9 @@ const countLengths = (entries: readonly Entry[]) =>
     );
 
 /** A workout's running or swimming: totals, the splits, and how evenly it went. */
-export function SportReport({ sport, entries }: { sport: Sport; entries: readonly Entry[] }) {
+export function SportReport({ discipline, isNamed }: { discipline: Discipline; isNamed: boolean }) {
+    const { sport, entries, segments } = discipline;
     const road = useSettings((settings) => settings.distanceUnit);
-    const segments = segmentsOfSport(entries, sport);
     const description = describeSegments(sport, segments, road);
     if (!description) return null;
 
@@ -44,6 +43,9 @@ export function SportReport({ sport, entries }: { sport: Sport; entries: readonl
 
     return (
         <Card>
+            {isNamed && (
+                <Caption>{entries.map(({ exercise }) => exercise.name).join(', ')}</Caption>
+            )}
             <Text variant="section">{description}</Text>
             <Row wraps gap={4}>
                 {distanceM > 0 && (

@@ -6,7 +6,9 @@ import { toMetres } from '../units';
 import { pendingCopy, repeatsOf } from './blocks';
 import { withRows } from './edit';
 import {
+    completedPart,
     isCompleted,
+    isSet,
     rowsOf,
     type Entry,
     type EquipmentProfile,
@@ -96,14 +98,26 @@ export function newEntry(
     );
 }
 
-/** Swaps an entry's exercise for one of the same type. Segments still to do take its stroke. */
-export const withExercise = (entry: Entry, exercise: ExerciseBrief): Entry => ({
-    ...entry,
-    exercise,
-    segments: entry.segments.map((row) =>
-        isCompleted(row) ? row : { ...row, stroke: exercise.defaultStroke ?? row.stroke },
-    ),
-});
+/**
+ * Swaps an exercise for one of the same type. Halfway through, what is done stays with the old one;
+ * once all is done, the swap corrects a wrong pick.
+ */
+export function swapExercise(entry: Entry, exercise: ExerciseBrief, newId: () => string): Entry[] {
+    const pending = rowsOf(entry).filter((row) => !isCompleted(row));
+    if (pending.length === 0) return [{ ...entry, exercise }];
+
+    const rest = pending.map((row) =>
+        isSet(row)
+            ? { ...blankSet(row.id, exercise.isTimed), isWarmUp: row.isWarmUp }
+            : { ...row, stroke: exercise.defaultStroke ?? row.stroke },
+    );
+    const targets =
+        exercise.isTimed === entry.exercise.isTimed
+            ? {}
+            : { repsMin: null, repsMax: null, targetTimeSec: null };
+    const swapped = withRows({ ...entry, ...targets, id: newId(), exercise }, rest);
+    return rowsOf(entry).some(isCompleted) ? [completedPart(entry), swapped] : [swapped];
+}
 
 /** The row that "Add" gives: the one above again, but a repeat's time is its own. */
 export function rowToAppend(entry: Entry, { newId, settings }: RowKit): Row {
@@ -115,25 +129,6 @@ export function rowToAppend(entry: Entry, { newId, settings }: RowKit): Row {
     if (!above) return blankSegment(newId(), entry, settings.distanceUnit);
     const copy = { ...pendingCopy(above, newId()), blockId: null };
     return above.distanceM && !above.derived ? { ...copy, timeSec: null } : copy;
-}
-
-/** Brings back last time's rows, in order, around any that are already completed. */
-export function copyLast(entry: Entry, last: Entry, newId: () => string): Entry {
-    const [current, previous] = [rowsOf(entry), rowsOf(last)];
-    const length = Math.max(current.length, previous.length);
-    const rows = Array.from({ length }, (_, index) => {
-        const row = current[index];
-        if (row && isCompleted(row)) return row;
-        // Sets that the program adds beyond last time's start from its final set.
-        const source = previous[index] ?? last.sets.at(-1);
-        return source && pendingCopy(source, row?.id ?? newId());
-    });
-    const copied = withRows(
-        entry,
-        rows.filter((row) => row !== undefined),
-    );
-    const { poolLength, poolUnit } = current.some(isCompleted) ? entry : last;
-    return { ...copied, poolLength, poolUnit };
 }
 
 /** A finished entry, ready to be done again. */

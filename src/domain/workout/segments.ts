@@ -60,15 +60,21 @@ function afterTyping(segment: SegmentRow, typed: 'distance' | 'time'): SegmentRo
         : derive({ ...segment, derived: other });
 }
 
-export const withDistance = (segment: SegmentRow, distance: Distance | null) =>
-    afterTyping(
-        {
-            ...segment,
-            distanceM: distance?.metres ?? null,
-            distanceUnit: distance?.unit ?? segment.distanceUnit,
-        },
-        'distance',
-    );
+export function withDistance(segment: SegmentRow, distance: Distance | null): SegmentRow {
+    const distanceM = distance?.metres ?? null;
+    // A prefilled time was for the prefilled distance, and would give another a false pace.
+    const isStale =
+        !isCompleted(segment) &&
+        !segment.derived &&
+        segment.distanceM !== null &&
+        segment.distanceM !== distanceM;
+    const changes = {
+        distanceM,
+        distanceUnit: distance?.unit ?? segment.distanceUnit,
+        timeSec: isStale ? null : segment.timeSec,
+    };
+    return afterTyping({ ...segment, ...changes }, 'distance');
+}
 
 export const withTime = (segment: SegmentRow, timeSec: number | null) =>
     afterTyping({ ...segment, timeSec }, 'time');
@@ -113,11 +119,16 @@ export function lengthsOf(entry: Entry, distanceM: number | null): number | null
 }
 
 /** One length in a pool; elsewhere a tenth of a km or mile, or 100 m. */
-export function stepDistance(entry: Entry, segment: SegmentRow, steps: number): SegmentRow {
+export function stepDistance(entry: Entry, segment: SegmentRow, direction: -1 | 1): SegmentRow {
     const length = poolMetres(entry);
     const unit = length ? entry.poolUnit : segment.distanceUnit;
     const step = length ?? toMetres(unit === 'km' || unit === 'mi' ? 0.1 : 100, unit);
-    const metres = roundTo((Math.round((segment.distanceM ?? 0) / step) + steps) * step, 6);
+    // From between two steps, the first tap goes to the nearer one in its direction.
+    const place = roundTo((segment.distanceM ?? 0) / step, 3);
+    const metres = roundTo(
+        ((direction > 0 ? Math.floor(place) : Math.ceil(place)) + direction) * step,
+        6,
+    );
     const stepped = withDistance(segment, metres > 0 ? { metres, unit } : null);
     return isWithinLimits(stepped) ? stepped : segment;
 }

@@ -32,8 +32,12 @@ export const withTypedKg = (set: SetRow, kg: number | null): SetRow =>
 /** Reps or, in a timed set, seconds. */
 export const effortOf = (set: SetRow) => (set.isTimed ? set.timeSec : set.reps);
 
-export const withEffort = (set: SetRow, effort: number | null): SetRow =>
-    set.isTimed ? { ...set, timeSec: effort } : { ...set, reps: effort };
+/** A set whose reps or time are emptied loses its tick. */
+export const withEffort = (set: SetRow, effort: number | null): SetRow => ({
+    ...set,
+    ...(set.isTimed ? { timeSec: effort } : { reps: effort }),
+    completedAt: effort === null ? null : set.completedAt,
+});
 
 export const withTimed = (set: SetRow, isTimed: boolean): SetRow => ({
     ...set,
@@ -43,19 +47,39 @@ export const withTimed = (set: SetRow, isTimed: boolean): SetRow => ({
     completedAt: null,
 });
 
-/** Puts the number in the weight field on other equipment, or on none. */
+/** The weight of each implement that, on this set's bar, makes up a total. */
+const implementKgFor = (set: SetRow, totalKg: number) =>
+    Math.max(0, totalKg - (set.weightKg ?? 0)) / set.implements;
+
+/**
+ * Puts a set on other equipment, or on none. People count a barbell whole and dumbbells singly, so
+ * onto a bar the total stays the same, and otherwise the typed number does.
+ */
 export function withEquipment(set: SetRow, profile: EquipmentProfile | null): SetRow {
+    const totalKg = typedKg(set) !== null || isCompleted(set) ? totalLoadKg(set) || null : null;
     if (!profile) {
-        const weightKg = typedKg(set) === null ? null : totalLoadKg(set);
-        return { ...set, equipmentProfileId: null, implements: 1, implementKg: null, weightKg };
+        return {
+            ...set,
+            equipmentProfileId: null,
+            implements: 1,
+            implementKg: null,
+            weightKg: totalKg,
+        };
     }
-    return {
+    const moved = {
         ...set,
         equipmentProfileId: profile.id,
         implements: profile.implements,
-        implementKg: typedKg(set) ?? profile.implementKg,
         weightKg: profile.barKg,
     };
+    const implementKg = profile.barKg && totalKg ? implementKgFor(moved, totalKg) : typedKg(set);
+    return { ...moved, implementKg: implementKg ?? profile.implementKg };
+}
+
+function suggestedKg(set: SetRow, source: SetRow): number | null {
+    if (!usesImplements(set)) return totalLoadKg(source) || null;
+    if (usesImplements(source) || !set.weightKg) return typedKg(source);
+    return implementKgFor(set, totalLoadKg(source));
 }
 
 /** Last time's set in the same place. Warm-ups and working sets are counted apart. */
@@ -79,12 +103,12 @@ export function hintFor(entry: Entry, index: number, last: Entry | null): SetHin
     const source =
         lastTimeSet(entry, index, last) ??
         above.find((row) => row.isWarmUp === set.isWarmUp && effortOf(row) !== null) ??
-        last?.sets.at(-1);
+        last?.sets.filter((row) => row.isWarmUp === set.isWarmUp).at(-1);
     const target = set.isTimed ? entry.targetTimeSec : entry.repsMin;
     if (!source) return { kg: null, effort: target };
 
     return {
-        kg: usesImplements(set) ? source.implementKg : totalLoadKg(source) || null,
+        kg: suggestedKg(set, source),
         effort: (set.isTimed ? source.timeSec : source.reps) ?? target,
     };
 }

@@ -1,10 +1,11 @@
 import { secondsBetween } from '../dates';
 import type { Sport } from '../exercise';
-import { sumOf } from '../lists';
+import { groupBy, sumOf, type Run } from '../lists';
 import { paceSeconds, paceUnitFor, type PaceUnit } from '../pace';
 import type { RoadUnit } from '../units';
 import { volumeKg } from './load';
 import { isCompleted, type Entry, type SegmentRow, type Workout } from './model';
+import { sportOf } from './segments';
 
 export type PacedSegment = SegmentRow & { distanceM: number; timeSec: number };
 
@@ -56,8 +57,29 @@ export function segmentTotals(
     };
 }
 
-export const segmentsOfSport = (entries: readonly Entry[], sport: Sport) =>
+const segmentsOfSport = (entries: readonly Entry[], sport: Sport) =>
     entries.flatMap((entry) => (entry.exercise.type === sport ? entry.segments : []));
+
+export interface Discipline {
+    sport: Sport;
+    entries: Run<Entry>;
+    segments: SegmentRow[];
+}
+
+/** What shares one pace: all of a workout's runs, all its swims, and each other kind of cardio. */
+export function disciplinesOf(entries: readonly Entry[]): Discipline[] {
+    const keyOf = ({ exercise }: Entry) =>
+        exercise.type === 'swim' ? 'swims' : exercise.isRun ? 'runs' : exercise.id;
+    const groups = groupBy(
+        entries.filter(({ exercise }) => exercise.type !== 'strength'),
+        keyOf,
+    );
+    return [...groups.values()].map((group) => ({
+        sport: sportOf(group[0]),
+        entries: group,
+        segments: group.flatMap(({ segments }) => segments),
+    }));
+}
 
 export interface TrainingTotals {
     setCount: number;

@@ -11,7 +11,7 @@ export async function finishWorkout(db: Db, finished: Workout): Promise<'saved' 
     if (!stored) return 'dropped';
     const { programDayId, state } = stored;
 
-    if (finished.entries.length === 0 && programDayId === null) {
+    if (state === 'in_progress' && finished.entries.length === 0 && programDayId === null) {
         await deleteWorkout(db, finished.id);
         return 'dropped';
     }

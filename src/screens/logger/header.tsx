@@ -11,6 +11,7 @@ import { Text } from '@/components/text';
 import { formatClock } from '@/domain/format';
 import { goBack } from '@/hooks/go-back';
 import { useAction } from '@/hooks/use-action';
+import { useBackButton } from '@/hooks/use-back-button';
 import { useNow, useToday } from '@/hooks/use-clock';
 import { useStartWorkout } from '@/hooks/use-start-workout';
 import { t } from '@/locale';
@@ -43,6 +44,9 @@ export function LoggerHeader({ leave }: { leave: Leave }) {
     const isFocused = useIsFocused();
     const start = useStartWorkout('replace');
     const [onFinish] = useAction(() => finish(logger, leave));
+    // Leaving a workout from History settles its unticked rows, as Done does.
+    const onBack = isFinished ? onFinish : goBack;
+    useBackButton(onBack);
     const openOptions = () =>
         openLoggerSheet(
             logger,
@@ -61,7 +65,7 @@ export function LoggerHeader({ leave }: { leave: Leave }) {
                     icon={ChevronLeft}
                     kind="secondaryOnAccent"
                     label={t('back')}
-                    onPress={goBack}
+                    onPress={onBack}
                 />
                 <Column gap={0} fills>
                     <Text

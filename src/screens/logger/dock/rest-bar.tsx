@@ -4,6 +4,7 @@ import { Button } from '@/components/buttons/button';
 import { Text } from '@/components/text';
 import type { Instant } from '@/domain/dates';
 import { formatClock } from '@/domain/format';
+import type { Workout } from '@/domain/workout/model';
 import { adjustRest, NO_REST, REST_STEP_SEC, restSecondsLeft } from '@/domain/workout/timers';
 import { useClock } from '@/hooks/use-clock';
 import { t } from '@/locale';
@@ -27,7 +28,11 @@ function Countdown({ endsAt }: { endsAt: Instant }) {
             style={styles.button}
         />
     );
-    const adjust = (seconds: number) => edit(logger, (rest) => adjustRest(rest, seconds, now()));
+    // The timer's buttons leave an offer to undo standing.
+    const changeRest = (change: (workout: Workout) => Workout) =>
+        edit(logger, change, { undo: logger.getState().undo });
+    const adjust = (seconds: number) =>
+        changeRest((workout) => adjustRest(workout, seconds, now()));
     return (
         <View style={styles.bar}>
             <Text
@@ -42,9 +47,7 @@ function Countdown({ endsAt }: { endsAt: Instant }) {
             </Text>
             {button(`−${REST_STEP_SEC} s`, () => adjust(-REST_STEP_SEC))}
             {button(`+${REST_STEP_SEC} s`, () => adjust(REST_STEP_SEC))}
-            {button(t('logger:skip'), () =>
-                edit(logger, (workout) => ({ ...workout, ...NO_REST })),
-            )}
+            {button(t('logger:skip'), () => changeRest((workout) => ({ ...workout, ...NO_REST })))}
         </View>
     );
 }

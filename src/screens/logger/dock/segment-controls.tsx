@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
 import { Text } from '@/components/text';
-import { findSegment } from '@/domain/workout/edit';
-import { isCompleted } from '@/domain/workout/model';
+import { findSegment, type RowPlace } from '@/domain/workout/edit';
+import { isCompleted, rowsOf } from '@/domain/workout/model';
 import { t } from '@/locale';
 
 import { segmentTitle } from '../segment-title';
@@ -16,8 +16,16 @@ import { StartStopwatch } from './stopwatch';
 function segmentToRate({ workout, activeRowId }: LoggerState) {
     const active = findSegment(workout, activeRowId);
     if (!active || isCompleted(active.row)) return active;
-    const above = findSegment(workout, active.entry.segments[active.index - 1]?.id ?? null);
+    const rows = workout.entries.flatMap(rowsOf);
+    const above = findSegment(workout, rows[rows.indexOf(active.row) - 1]?.id ?? null);
     return above && isCompleted(above.row) ? above : undefined;
+}
+
+function titleOf(place: RowPlace, { workout, activeRowId }: LoggerState): string {
+    const isElsewhere = findSegment(workout, activeRowId)?.entry !== place.entry;
+    return isElsewhere && place.entry.segments.length === 1
+        ? place.entry.exercise.name
+        : segmentTitle(place);
 }
 
 /** Between intervals: rate the last one, and start the next. */
@@ -27,7 +35,7 @@ export function SegmentControls() {
         const place = segmentToRate(state);
         return {
             rated: place?.row,
-            title: place ? segmentTitle(place) : '',
+            title: place ? titleOf(place, state) : '',
             isLive: state.workout.state === 'in_progress',
         };
     });

@@ -9,6 +9,7 @@ import { Row } from '@/components/layout/stacks';
 import { Text } from '@/components/text';
 import { formatClock, formatWeight } from '@/domain/format';
 import { effortField } from '@/domain/workout/fields';
+import { totalLoadKg } from '@/domain/workout/load';
 import type { SetRow } from '@/domain/workout/model';
 import { acceptHint, effortOf, hintFor, typedKg } from '@/domain/workout/sets';
 import { t } from '@/locale';
@@ -49,7 +50,11 @@ export function SetControls() {
                 <Stepper
                     fills
                     name={t('logger:field.weight').toLowerCase()}
-                    value={kg ? formatWeight(kg, weightUnit) : t('logger:noLoad')}
+                    value={
+                        totalLoadKg(shown) > 0
+                            ? formatWeight(kg ?? 0, weightUnit)
+                            : t('logger:noLoad')
+                    }
                     onStep={(step) => stepField(logger, 'weight', step)}
                 />
                 <Stepper

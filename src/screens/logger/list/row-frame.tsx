@@ -10,6 +10,7 @@ import { GUTTER, RADIUS, themedStyles, TOUCH_TARGET, useColors } from '@/theme';
 
 import { useLogger } from '../state/context';
 import { toggleRow } from '../state/rows';
+import { stopTiming } from '../state/stopwatch';
 import { ROW_PADDING } from './columns';
 import type { RowView } from './use-row';
 
@@ -33,6 +34,10 @@ export function RowFrame(props: RowFrameProps) {
     const colors = useColors();
     const logger = useLogger();
     const isDone = row.completedAt !== null;
+    const tick = () =>
+        logger.getState().workout.stopwatchSegmentId === row.id
+            ? stopTiming(logger)
+            : toggleRow(logger, row.id);
     const dim = isActive ? 'mutedOnActive' : 'muted';
 
     return (
@@ -51,7 +56,7 @@ export function RowFrame(props: RowFrameProps) {
                 <Touchable
                     aria-label={t('logger:complete', { name })}
                     isOn={isDone}
-                    onPress={() => toggleRow(logger, row.id)}
+                    onPress={tick}
                     style={styles.target}
                 >
                     <View

@@ -24,6 +24,7 @@ import { useRow, type RowSource } from './use-row';
 const derive = ({ entry, index, last }: RowSource<SetRow>) => ({
     ...hintFor(entry, index, last),
     lastSet: lastTimeSet(entry, index, last),
+    workingSetsSoFar: entry.sets.slice(0, index + 1).filter(({ isWarmUp }) => !isWarmUp).length,
 });
 
 export function SetRowView({ id }: { id: string }) {
@@ -51,8 +52,11 @@ export function SetRowView({ id }: { id: string }) {
         <RowFrame
             view={view}
             name={name}
-            mark={set.isWarmUp ? t('logger:warmUpMark') : String(index + 1)}
-            details={joinFacts([parts && parts !== total && `${parts} = ${total}`, lastText])}
+            mark={set.isWarmUp ? t('logger:warmUpMark') : String(view.workingSetsSoFar)}
+            details={joinFacts([
+                parts && (parts === total ? total : `${parts} = ${total}`),
+                lastText,
+            ])}
             onOptions={() =>
                 openLoggerSheet(
                     logger,

@@ -21,6 +21,7 @@ export function EquipmentChoice({ entry }: { entry: Entry }) {
         saveRows(
             logger,
             sets.map((set) => withEquipment(set, profile)),
+            t('logger:equipment.changed'),
         );
 
     function addProfile() {

@@ -1,6 +1,8 @@
+import { newId } from '@/device/id';
 import type { ExerciseBrief } from '@/domain/exercise';
+import { copyLast } from '@/domain/workout/copy-last';
 import { findEntry } from '@/domain/workout/edit';
-import { copyLast, newEntry, withExercise } from '@/domain/workout/entries';
+import { newEntry, swapExercise } from '@/domain/workout/entries';
 import { isCompleted, rowsOf, type Entry, type Workout } from '@/domain/workout/model';
 import { withPool } from '@/domain/workout/segments';
 import { t } from '@/locale';
@@ -35,10 +37,12 @@ export async function addExercise(logger: Logger, exercise: ExerciseBrief) {
     });
 }
 
-/** Swaps the exercise and keeps its rows and targets. The picker offers only the same type. */
+/** The picker offers only exercises of the same type. */
 export async function replaceExercise(logger: Logger, entryId: string, exercise: ExerciseBrief) {
     await refreshLastTime(logger, exercise);
-    editEntry(logger, entryId, (entry) => withExercise(entry, exercise), {
+    const swap = (entry: Entry) =>
+        entry.id === entryId ? swapExercise(entry, exercise, newId) : entry;
+    edit(logger, (workout) => ({ ...workout, entries: workout.entries.flatMap(swap) }), {
         undoable: t('logger:replacedWith', { name: exercise.name }),
     });
 }
@@ -56,7 +60,7 @@ export function copyLastTime(logger: Logger, entryId: string) {
     const entry = findEntry(state.workout, entryId);
     const last = entry && lastEntry(state, entry);
     if (!entry || !last) return;
-    const copied = copyLast(entry, last, rowKit(logger).newId);
+    const copied = copyLast(entry, last, newId, state.workout.programDayId !== null);
     editEntry(logger, entryId, () => copied, {
         activeRowId: rowsOf(copied).find((row) => !isCompleted(row))?.id ?? state.activeRowId,
         typing: null,
@@ -64,14 +68,19 @@ export function copyLastTime(logger: Logger, entryId: string) {
     });
 }
 
-/** The pool is remembered for the next swim. */
+/** Swims that have not begun move to the pool too, and a live workout's is remembered. */
 export function choosePool(
     logger: Logger,
     entryId: string,
     pool: Pick<Entry, 'poolLength' | 'poolUnit'>,
 ) {
-    editEntry(logger, entryId, (entry) => withPool(entry, pool), { panel: null });
-    changeSettings(pool);
+    const follows = ({ id, exercise, segments }: Entry) =>
+        id === entryId || (exercise.type === 'swim' && !segments.some(isCompleted));
+    const move = (entry: Entry) => (follows(entry) ? withPool(entry, pool) : entry);
+    edit(logger, (workout) => ({ ...workout, entries: workout.entries.map(move) }), {
+        panel: null,
+    });
+    if (logger.getState().workout.state === 'in_progress') changeSettings(pool);
 }
 
 export async function changeDate(logger: Logger, date: string) {

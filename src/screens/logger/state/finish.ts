@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import { Refusal } from '@/domain/refusal';
 import { finishedVersion, untickedRows } from '@/domain/workout/finish';
+import { stopStopwatch } from '@/domain/workout/timers';
 import { goBack } from '@/hooks/go-back';
 import { t } from '@/locale';
 import { finishWorkout } from '@/records/workouts/finish';
@@ -9,7 +10,6 @@ import { deleteWorkout } from '@/records/workouts/save';
 import { ask, confirmDanger } from '@/stores/overlays';
 
 import { now, type Logger } from './logger';
-import { stopTiming } from './stopwatch';
 
 /** Leaves the logger without its question about unsaved edits. */
 export type Leave = (navigate?: () => void) => void;
@@ -27,8 +27,9 @@ const askToCount = (count: number) =>
 
 /** Finish, and also Done for a workout from History. */
 export async function finish(logger: Logger, leave: Leave) {
-    if (logger.getState().workout.stopwatchSegmentId) stopTiming(logger);
-    const { workout, lastTime, typing, problems } = logger.getState();
+    const { lastTime, typing, problems } = logger.getState();
+    // Stopped only in this copy, so that Cancel leaves it running.
+    const workout = stopStopwatch(logger.getState().workout, now());
     const problem = typing?.draft && problems[typing.rowId];
     if (problem) throw new Refusal(problem.message);
 
@@ -37,6 +38,9 @@ export async function finish(logger: Logger, leave: Leave) {
     if (shouldCount === null) return;
 
     const finished = finishedVersion(workout, shouldCount ? unticked : [], now());
+    const isEmptied =
+        workout.state === 'finished' && finished.entries.length === 0 && workout.entries.length > 0;
+    if (isEmptied) return discard(logger, leave);
     const outcome = await logger.diary.write((db) => finishWorkout(db, finished));
     const showsSummary = outcome === 'saved' && workout.state === 'in_progress';
     leave(showsSummary ? () => router.replace(`/summary/${workout.id}`) : goBack);

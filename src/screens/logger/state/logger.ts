@@ -68,7 +68,7 @@ export function createLogger(diary: Diary, opened: OpenedWorkout): Logger {
     return { ...store, diary, save };
 }
 
-interface EditOptions extends Partial<Omit<LoggerState, 'workout' | 'undo'>> {
+interface EditOptions extends Partial<Omit<LoggerState, 'workout'>> {
     /** Offers to undo the edit, under this message. */
     undoable?: string;
 }
@@ -99,7 +99,7 @@ export function edit(logger: Logger, change: (workout: Workout) => Workout, opti
         typing: isGone(after.typing?.rowId ?? null) ? null : after.typing,
         undo: undoable
             ? { message: undoable, workout: before.workout, activeRowId: before.activeRowId }
-            : null,
+            : (changes.undo ?? null),
     });
     logger.save();
 }

@@ -1,3 +1,4 @@
+import { secondsBetween } from '@/domain/dates';
 import { changeEntry, findSegment, insertRows, nextPendingRow } from '@/domain/workout/edit';
 import { rowToAppend } from '@/domain/workout/entries';
 import { isCompleted, type SegmentRow } from '@/domain/workout/model';
@@ -6,6 +7,9 @@ import { t } from '@/locale';
 
 import { edit, now, type Logger, type LoggerState } from './logger';
 import { rowKit } from './rows';
+
+// Start turns into Stop under the thumb, and no segment is this short.
+const DOUBLE_TAP_SEC = 0.35;
 
 const needsTime = (segment: SegmentRow) => !isCompleted(segment) || segment.timeSec === null;
 
@@ -40,6 +44,7 @@ export function startTiming(logger: Logger) {
 export function stopTiming(logger: Logger) {
     const before = logger.getState().workout;
     const timedId = before.stopwatchSegmentId;
+    if (Math.abs(secondsBetween(before.stopwatchStartedAt ?? '', now())) < DOUBLE_TAP_SEC) return;
     const workout = stopStopwatch(before, now());
     edit(logger, () => workout, {
         activeRowId: nextPendingRow(workout, timedId)?.id ?? timedId,

@@ -8,9 +8,11 @@ import {
     weightText,
     type Field,
 } from '@/domain/workout/fields';
-import { isCompleted, isSet } from '@/domain/workout/model';
+import { isCompleted, isSet, type Row } from '@/domain/workout/model';
 import { sportOf } from '@/domain/workout/segments';
 import { typedKg } from '@/domain/workout/sets';
+import { NO_STOPWATCH } from '@/domain/workout/timers';
+import { t } from '@/locale';
 import { describeProblem } from '@/locale/problems';
 import { useSettings } from '@/stores/settings';
 
@@ -28,6 +30,13 @@ export function focusField(logger: Logger, rowId: string, field: Field) {
     logger.setState({ activeRowId: rowId, typing: { rowId, field, draft: null } });
 }
 
+const replacesMeasuredDistance = (before: Row, after: Row) =>
+    !isSet(before) &&
+    !isSet(after) &&
+    Boolean(before.distanceM) &&
+    !before.derived &&
+    after.derived === 'distance';
+
 /** Saves what the text means. A wrong value puts the row back as it was before the first key. */
 export function typeText(logger: Logger, text: string) {
     const current = typingPlace(logger);
@@ -38,9 +47,21 @@ export function typeText(logger: Logger, text: string) {
     const typed = typeInto({ ...place, row: base }, field, text, useSettings.getState(), now());
     const problem = typed.ok ? undefined : { field, message: describeProblem(typed.problem) };
 
-    edit(logger, (workout) => replaceRows(workout, [typed.ok ? typed.row : base]), {
+    const { workout, problems } = logger.getState();
+    const row = typed.ok ? typed.row : base;
+    const takesOverTiming = typed.ok && field === 'time' && workout.stopwatchSegmentId === rowId;
+    const undo = replacesMeasuredDistance(base, row)
+        ? {
+              message: t('logger:derived.distance'),
+              workout: replaceRows(workout, [base]),
+              activeRowId: rowId,
+          }
+        : null;
+
+    edit(logger, () => ({ ...replaceRows(workout, [row]), ...(takesOverTiming && NO_STOPWATCH) }), {
         typing: { rowId, field, draft: { text, base } },
-        problems: { ...logger.getState().problems, [rowId]: problem },
+        problems: { ...problems, [rowId]: problem },
+        undo,
     });
 }
 
