@@ -13,7 +13,7 @@ const PAGE_COUNT_AT = 28;
 
 async function isSchemaReadable(database: DeviceConnection): Promise<boolean> {
     try {
-        // Makes SQLite read on past a broken schema row or a page count that is too high.
+        // Makes SQLite read on past a broken schema row.
         await database.query('pragma writable_schema = on');
         return (
             (await incompleteTables(database)).length === 0 ||
@@ -32,12 +32,16 @@ export async function openMended(path: string, emptyDiary: DeviceConnection, wor
     const donorPath = `${workspace.folder}/donor.sqlite`;
     await exportDatabase(emptyDiary, donorPath);
     const header = new DataView((await files.readStart(donorPath, HEADER_BYTES)).buffer);
-    const firstPage = await files.readStart(donorPath, header.getUint16(PAGE_SIZE_AT));
-    // With no page count in the header, SQLite goes by the file's length.
-    firstPage.fill(0, PAGE_COUNT_AT, PAGE_COUNT_AT + 4);
+    const pageSize = header.getUint16(PAGE_SIZE_AT);
+    const firstPage = await files.readStart(donorPath, pageSize);
+    const ownHeader = new Uint8Array(HEADER_BYTES);
+    ownHeader.set(await files.readStart(path, HEADER_BYTES));
+    // Whole pages only: the page that a cut runs through would yield garbled rows.
+    const pageCount = Math.floor(((await files.sizeOf(path)) ?? 0) / pageSize);
 
-    for (const patchLength of [0, HEADER_BYTES, firstPage.length]) {
-        if (patchLength > 0) await files.overwriteStart(path, firstPage.slice(0, patchLength));
+    for (const start of [ownHeader, firstPage.slice(0, HEADER_BYTES), firstPage]) {
+        new DataView(start.buffer).setUint32(PAGE_COUNT_AT, pageCount);
+        await files.overwriteStart(path, start);
         const database = await workspace.open(path);
         if (await isSchemaReadable(database)) return database;
         await database.close();
