@@ -31,15 +31,9 @@ test('acceptance 8: a broken import names the path and changes nothing', async (
 test('acceptance 9: an AI import is applied and rolled back', async ({ app, page }) => {
     await app.useTemplate('Full body');
     await app.tab('Programs');
-    await app.tap(
-        'New',
-        'AI questionnaire',
-        'Run better',
-        'Cardio',
-        '4',
-        'Show the prompt',
-        'Copy prompt',
-    );
+    await app.tap('New', 'AI questionnaire', 'Run better', 'Cardio', '4');
+    await app.fill({ 'Anything else': 'Sore knee' });
+    await app.tap('Show the prompt', 'Copy prompt');
     expect(await clipboard(page)).toContain('- Main goal: Run better');
     await app.tap('Enter the reply');
     await reply(app, `Gladly!\n\`\`\`json\n${programText()}\n\`\`\``);

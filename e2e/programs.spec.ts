@@ -43,13 +43,38 @@ test('an exercise is dragged, moved, edited and replaced', async ({ app, page })
     await app.tap('Options for Barbell row', 'Move up');
     await expect(plannedNames(page).nth(1)).toContainText('Barbell row');
     await app.tap('Bench press');
-    await app.fill({ Sets: 21, 'Reps from': 3, 'Rest between sets': '2 min' });
+    await app.fill({ Sets: 21, 'Reps from': 3, 'Rest between sets': 120 });
     await app.tap('Save');
     await expect(app.text('The most is 20.')).toBeVisible();
     await app.fill({ Sets: 5 });
     await app.tap('Save', 'Options for Bench press', 'Replace');
     await app.pickExercise('Dip');
     await expect(plannedNames(page).first()).toHaveText('Dip5 × 3–8 reps · rest 2:00, then 3:00');
+});
+
+test.describe('by touch', () => {
+    test.use({ hasTouch: true });
+
+    test('a tap on a drag handle leaves no drag armed', async ({ app, page }) => {
+        await app.useTemplate('Full body');
+        await app.tab('Programs');
+        await app.tap('Full body');
+        const { x, y } = await app.button('Drag Squat').first().boundingBox();
+        const session = await page.context().newCDPSession(page);
+        async function touch(type, touchPoints, pause) {
+            await session.send('Input.dispatchTouchEvent', { type, touchPoints });
+            await page.waitForTimeout(pause);
+        }
+        await page.waitForTimeout(500);
+        await touch('touchStart', [{ x: x + 20, y: y + 20 }], 45);
+        await touch('touchEnd', [], 500);
+        await touch('touchStart', [{ x: 200, y: 300 }], 20);
+        for (let to = 320; to <= 500; to += 20) await touch('touchMove', [{ x: 200, y: to }], 20);
+        await touch('touchEnd', [], 0);
+        await page.waitForTimeout(1500);
+        await app.restart(page.url());
+        await expect(plannedNames(page).first()).toContainText('Squat');
+    });
 });
 
 test('the builder guide makes a program, which is then extended, duplicated and deleted', async ({

@@ -89,6 +89,7 @@ export function repsFault(type: ExerciseType, plan: Prescription) {
     if (repsMin === null || repsMax === null) {
         return durationSec || type !== 'strength' ? null : 'needsEffort';
     }
+    if (durationSec && type === 'strength') return 'repsAndTime';
     return repsMin > repsMax ? 'rangeBackwards' : null;
 }
 

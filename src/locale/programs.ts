@@ -14,7 +14,11 @@ const duration = (seconds: number) =>
 function describeWork({ exercise: { type }, prescription }: Omit<PlannedItem, 'id'>): string {
     const { sets, distance, distanceUnit, durationSec, targetPaceSec } = prescription;
     if (type === 'strength') return `${sets} × ${describeEffort(prescription, durationSec)}`;
-    const size = [distance && `${distance} ${distanceUnit}`, durationSec && duration(durationSec)];
+    const size = [
+        (prescription.repsMax ?? 0) > 1 && describeEffort(prescription, null),
+        distance && `${distance} ${distanceUnit}`,
+        durationSec && duration(durationSec),
+    ];
     const amount =
         (sets > 1 ? `${sets} × ` : '') +
         (size.filter(Boolean).join(', ') || t('programs:item.open'));

@@ -119,10 +119,12 @@ export async function removeExercise(db: Db, id: string): Promise<void> {
 
 /** Deletes those of the exercises that nothing uses and to which the user has added nothing. */
 export async function deleteUntouchedExercises(db: Db, ids: readonly string[]): Promise<void> {
-    const { id, isCustom, notes, technique, videoUrl, videoFile } = exercises;
+    const { id, isCustom, notes, technique, mistakes, muscleGroups, videoUrl, videoFile } =
+        exercises;
     await db.delete(exercises)
         .where(sql`${id} in (select value from json_each(${JSON.stringify(ids)}))
-        and ${isCustom} and ${notes} = '' and ${technique} = '' and ${videoUrl} is null and ${videoFile} is null
+        and ${isCustom} and ${notes} || ${technique} || ${mistakes} = '' and ${muscleGroups} = '[]'
+        and ${videoUrl} is null and ${videoFile} is null
         and not exists (select 1 from ${sessionExercises} where ${sessionExercises.exerciseId} = ${id})
         and not exists (select 1 from ${plannedExercises} where ${plannedExercises.exerciseId} = ${id})`);
 }

@@ -36,6 +36,10 @@ test.each([
     ['pullup', 'Pull-up'],
     ['press bench', 'Bench press'],
     ['dedlift', 'Deadlift'],
+    ['running', 'Run'],
+    ['swimming', 'Swim'],
+    ['barbell squat', 'Squat'],
+    ['bicep curl', 'Hammer curl'],
     ["farmer's", 'Farmer’s carry'],
 ])('searching for %p finds %p first', (query, name) => {
     expect(createExerciseSearch(GUIDE)(query)[0]?.name).toBe(name);

@@ -81,12 +81,26 @@ describe('an update', () => {
     });
 });
 
+test('an update that names another stored program is refused', async () => {
+    const { id } = await addTemplate(diary);
+    await importText(diary, programText());
+    await expect(importText(diary, programText(), id)).rejects.toThrow(/is for “Café triathlon”/);
+});
+
 describe('a rollback', () => {
+    test('keeps the progress of a program that the import left alone', async () => {
+        const { id } = await addTemplate(diary);
+        await importText(diary, programText());
+        await run(diary, editProgram, id, (stored) => ({ ...stored, nextDayIndex: 2 }));
+        await rollBack(diary);
+        expect(await diary.read(listPrograms)).toMatchObject([{ id, nextDayIndex: 2 }]);
+    });
+
     test('undoes imports one by one, leaving no trace', async () => {
         const { id } = await addTemplate(diary);
         const before = await dumpOf(diary);
         await importText(diary, programText());
-        await importText(diary, programText(), id);
+        await importText(diary, programText().replace('Café', 'Other'), id);
         await rollBack(diary);
         expect((await diary.read(listPrograms)).map(({ name }) => name)).toEqual([
             'Café triathlon',

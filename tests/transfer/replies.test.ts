@@ -54,6 +54,20 @@ describe('a reply reads as the clean file', () => {
             clean.replace(/"repsMin": 8,\s*"repsMax": 12/, '"reps": "8–12"'),
         ],
         ['with a bare rep range', clean.replace(/"repsMin": 8,\s*"repsMax": 12/, '"reps": 8-12')],
+        [
+            'with plurals and units of reps',
+            clean
+                .replace('Squat', 'Squats')
+                .replace(/"repsMin": 8,\s*"repsMax": 12/, '"reps": "8-12 reps"'),
+        ],
+        [
+            'with zeros for what does not apply',
+            clean.replace(
+                '"durationSec"',
+                '"repsMin": 0, "repsMax": 0, "distance": 0, "durationSec"',
+            ),
+        ],
+        ['before prose that quotes a scrap', `${clean}\nTry {"sets": 4 later.`],
         ['with a bare pace', clean.replace('"4:05"', '4:05')],
         [
             'with units in the values',
@@ -83,6 +97,7 @@ test('unknown names become one custom exercise each, of the right type', () => {
                 { name: 'sled-drag', sets: 1, reps: 5 },
                 { name: 'Hill jog', distance: 5, distanceUnit: 'km' },
                 { name: 'Sculling', distance: 50, distanceUnit: 'yd' },
+                { name: 'Sprints', sets: 6, durationSec: 30 },
                 { name: 'L-sit', sets: 3, durationSec: 20 },
             ),
         ),
@@ -91,6 +106,7 @@ test('unknown names become one custom exercise each, of the right type', () => {
         'Sled drag: strength',
         'Hill jog: cardio',
         'Sculling: swim',
+        'Sprints: cardio',
         'L-sit: strength',
     ]);
 });
@@ -100,6 +116,11 @@ test('a run may be given in sets and reps alone', () => {
         type: 'cardio',
         sets: 1,
     });
+});
+
+test('a hold keeps its time, not the reps that only fill the field', () => {
+    const plank = firstExercise({ name: 'Plank', repsMin: 1, repsMax: 1, durationSec: 45 });
+    expect([plank.durationSec, plank.repsMin]).toEqual([45, undefined]);
 });
 
 test('a pace per mile is converted for repeats in metres', () => {
@@ -123,6 +144,8 @@ describe('a reply is refused', () => {
         [{ restAfterSec: -1 }, 'restAfterSec'],
         [{ name: ' ' }, 'name'],
         [{ type: 'swim' }, 'type'],
+        [{ durationSec: 30 }, 'repsMin'],
+        [{ distance: 40, distanceUnit: 'm' }, 'distance'],
         [{ name: 'Run', distance: 5 }, 'distanceUnit'],
         [{ name: 'Run', distance: 5, distanceUnit: 'yd' }, 'distanceUnit'],
         [{ name: 'Run', distance: 1001, distanceUnit: 'km' }, 'distance'],
@@ -167,6 +190,11 @@ describe('a reply is refused', () => {
             'with hundreds of commas missing',
             `{"programs": [${'"a" '.repeat(400_000)}]}`,
             /commas are missing/,
+        ],
+        [
+            'with a comment in place of days',
+            clean.replace('"days": [', '"days": [ // ... days 1 and 2 stay\n'),
+            /unfinished/,
         ],
         ['without JSON', 'I am sorry, I cannot help.', /No JSON/],
         ['in UTF-16', Buffer.from(clean, 'utf16le').toString(), /UTF-8/],

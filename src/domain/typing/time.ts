@@ -45,7 +45,7 @@ function readWords(text: string): Reading<number> {
     return accept(seconds);
 }
 
-function readSeconds(text: string): Reading<number> {
+function readDuration(text: string): Reading<number> {
     if (/^[:.]*$/.test(text)) return accept<number>(null);
     if (isNegative(text)) return reject({ code: 'negative' });
     const [, whole, fraction = ''] = /^([\d:]*)(?:\.(\d*))?$/.exec(text) ?? [];
@@ -55,15 +55,19 @@ function readSeconds(text: string): Reading<number> {
 
 /** Reads a duration to a hundredth of a second. */
 export function readTime(typed: string, maxSec: number = LIMITS.segmentSec): Reading<number> {
-    return andThen(readSeconds(tidy(typed).replaceAll(',', '.')), (seconds) =>
+    return andThen(readDuration(tidy(typed).replaceAll(',', '.')), (seconds) =>
         seconds <= maxSec
             ? accept(roundTo(seconds, 2))
             : reject({ code: 'tooLarge', limit: formatMinutes(maxSec / 60) }),
     );
 }
 
+/** Where people think in seconds, as with rests and in files, a bare 120 is 2:00 and not 1:20. */
+export const readSeconds = (typed: string, maxSec?: number) =>
+    readTime(typed.trim().replace(/^[\d.]+$/, '$& s'), maxSec);
+
 export const readRest = (typed: string): Reading<number> =>
-    andThen(readTime(typed, LIMITS.restSec), (seconds) => accept(Math.round(seconds)));
+    andThen(readSeconds(typed, LIMITS.restSec), (seconds) => accept(Math.round(seconds)));
 
 /** A pace has no hundredths, so 5.20 is 5:20, as people write it. */
 export const readPace = (typed: string): Reading<number> =>

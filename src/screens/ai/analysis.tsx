@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { ChipChoice } from '@/components/buttons/chips';
@@ -43,7 +44,12 @@ export function AnalysisScreen() {
     return (
         <ExportForm
             title={t('ai:analysis.title')}
-            replyAt={{ pathname: '/import/program', params: { from: 'ai', updates: program.id } }}
+            onReply={() =>
+                router.navigate({
+                    pathname: '/import/program',
+                    params: { from: 'ai', updates: program.id },
+                })
+            }
             assemble={(range, dataSets) => ({
                 prompt: analysisPrompt(program.name, range, GUIDE),
                 files: [{ name: 'program.json', text: programsJson([program]) }, ...dataSets],

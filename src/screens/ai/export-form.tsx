@@ -1,4 +1,3 @@
-import { router, type Href } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/buttons/button';
@@ -24,12 +23,12 @@ interface ExportFormProps {
     title: string;
     /** Adds the prompt, and any file of its own, to the chosen data sets. */
     assemble: (range: DateRange, dataSets: TextFile[]) => Shareable;
-    replyAt?: Href;
+    onReply?: () => void;
     children?: ReactNode;
 }
 
 /** Picks a period and its data sets, then previews them. Health data is left out until chosen. */
-export function ExportForm({ title, assemble, replyAt, children }: ExportFormProps) {
+export function ExportForm({ title, assemble, onReply, children }: ExportFormProps) {
     const diary = useDiary();
     const today = useToday();
     const [range, setRange] = useState({ from: addDays(today, 1 - USUAL_DAYS), to: today });
@@ -49,7 +48,7 @@ export function ExportForm({ title, assemble, replyAt, children }: ExportFormPro
             <SharePreview
                 {...preview}
                 title={title}
-                replyAt={replyAt}
+                onReply={onReply}
                 onBack={() => setPreview(null)}
             />
         );
@@ -62,13 +61,8 @@ export function ExportForm({ title, assemble, replyAt, children }: ExportFormPro
                 disabled={isBackwards || chosen.length === 0}
                 onPress={showPreview}
             />
-            {replyAt && (
-                <Button
-                    kind="plain"
-                    isCompact
-                    label={t('ai:haveReply')}
-                    onPress={() => router.navigate(replyAt)}
-                />
+            {onReply && (
+                <Button kind="plain" isCompact label={t('ai:haveReply')} onPress={onReply} />
             )}
         </>
     );

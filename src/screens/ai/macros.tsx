@@ -1,3 +1,5 @@
+import { router } from 'expo-router';
+
 import { Screen } from '@/components/layout/screen';
 import { EmptyState, LoadedScreen } from '@/components/layout/states';
 import { goBack } from '@/hooks/go-back';
@@ -34,7 +36,7 @@ export function MacroPromptScreen() {
                                 : undefined
                         }
                         prompt={macroPrompt(foods)}
-                        replyAt="/import/macros"
+                        onReply={() => router.navigate('/import/macros')}
                         onBack={goBack}
                     />
                 )

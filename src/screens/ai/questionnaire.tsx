@@ -41,7 +41,8 @@ export function QuestionnaireScreen() {
     const [answers, setAnswers] = useState<Record<string, string[] | undefined>>({});
     const [notes, setNotes] = useState('');
     const [step, setStep] = useState<'asking' | 'prompt'>('asking');
-    useLeaveGuard(notes !== '' && step === 'asking');
+    const leave = useLeaveGuard(notes !== '');
+    const enterReply = () => leave(() => router.navigate(REPLY_AT));
 
     if (step === 'prompt') {
         const given = [
@@ -58,7 +59,7 @@ export function QuestionnaireScreen() {
                     given.filter(([, answer]) => answer !== ''),
                     GUIDE,
                 )}
-                replyAt={REPLY_AT}
+                onReply={enterReply}
                 onBack={() => setStep('asking')}
             />
         );
@@ -67,12 +68,7 @@ export function QuestionnaireScreen() {
     const footer = (
         <>
             <Button label={t('ai:questions.makePrompt')} onPress={() => setStep('prompt')} />
-            <Button
-                kind="plain"
-                isCompact
-                label={t('ai:haveReply')}
-                onPress={() => router.navigate(REPLY_AT)}
-            />
+            <Button kind="plain" isCompact label={t('ai:haveReply')} onPress={enterReply} />
         </>
     );
     return (

@@ -1,4 +1,3 @@
-import { router, type Href } from 'expo-router';
 import { useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
@@ -24,14 +23,14 @@ export interface Shareable {
 interface SharePreviewProps extends Shareable {
     title: string;
     note?: string;
-    /** Where the chatbot's reply is entered. */
-    replyAt?: Href;
+    /** Goes on to where the chatbot's reply is entered. */
+    onReply?: () => void;
     onBack: () => void;
 }
 
 /** Shows, line by line, the very strings that its buttons copy and share. */
 export function SharePreview(props: SharePreviewProps) {
-    const { title, note, prompt, files = [], zipName = '', replyAt, onBack } = props;
+    const { title, note, prompt, files = [], zipName = '', onReply, onBack } = props;
     const parts = prompt ? [{ name: t('ai:promptHeading'), text: prompt }, ...files] : files;
     const [shownName, setShownName] = useState(parts[0]?.name);
     const lines =
@@ -80,13 +79,8 @@ export function SharePreview(props: SharePreviewProps) {
                     style={styles.half}
                 />
             </Row>
-            {replyAt && (
-                <Button
-                    kind="secondary"
-                    isCompact
-                    label={t('ai:enterReply')}
-                    onPress={() => router.navigate(replyAt)}
-                />
+            {onReply && (
+                <Button kind="secondary" isCompact label={t('ai:enterReply')} onPress={onReply} />
             )}
         </>
     );

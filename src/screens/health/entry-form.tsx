@@ -3,28 +3,34 @@ import type { ComponentType } from 'react';
 
 import type { Deletion } from '@/components/forms/form-screen';
 import { Loaded } from '@/components/layout/states';
+import { newId } from '@/device/id';
 import { isIsoDate, type IsoDate } from '@/domain/dates';
 import type { RecordJob } from '@/hooks/read-cache';
 import { useToday } from '@/hooks/use-clock';
 import { useReadOnce, useWrite } from '@/hooks/use-diary';
 import { t } from '@/locale';
+import { formatDate } from '@/locale/dates';
+import { showToast } from '@/stores/overlays';
 
 export interface EntryFormProps<Entry> {
     /** Null for a new entry. */
     entry: Entry | null;
     date: IsoDate;
     deletion: Deletion | null;
+    onSave: (values: Omit<Entry, 'id'>) => Promise<void>;
 }
 
 interface EntryFormRouteProps<Entry> {
     read: RecordJob<[id: string], Entry | null>;
+    save: RecordJob<[entry: Entry], void>;
     remove: RecordJob<[id: string], void>;
     Form: ComponentType<EntryFormProps<Entry>>;
 }
 
 /** Opens a form on the entry that the route names, or on a new one for the route's date. */
-export function EntryFormRoute<Entry extends { date: IsoDate }>({
+export function EntryFormRoute<Entry extends { id: string; date: IsoDate }>({
     read,
+    save,
     remove,
     Form,
 }: EntryFormRouteProps<Entry>) {
@@ -32,6 +38,14 @@ export function EntryFormRoute<Entry extends { date: IsoDate }>({
     const today = useToday();
     const write = useWrite();
     const query = useReadOnce(read, id);
+
+    async function onSave(values: Omit<Entry, 'id'>) {
+        const entry = { ...values, id: query.data ? id : newId() } as Entry;
+        await write(save, entry);
+        // Its date may lie outside what the list behind shows.
+        showToast(t('health:savedFor', { date: formatDate(entry.date) }));
+    }
+
     const deletion = {
         question: t('health:confirmDelete.title'),
         consequence: t('health:confirmDelete.message'),
@@ -44,6 +58,7 @@ export function EntryFormRoute<Entry extends { date: IsoDate }>({
                     entry={entry}
                     date={entry?.date ?? (isIsoDate(date) ? date : today)}
                     deletion={entry && deletion}
+                    onSave={onSave}
                 />
             )}
         </Loaded>

@@ -8,10 +8,8 @@ import { fieldText, nameField } from '@/components/forms/rules';
 import { useScreenForm } from '@/components/forms/use-screen-form';
 import { Row } from '@/components/layout/stacks';
 import { Caption } from '@/components/text';
-import { newId } from '@/device/id';
 import { NUTRIENTS, type Food } from '@/domain/health';
 import { chunksOf } from '@/domain/lists';
-import { useWrite } from '@/hooks/use-diary';
 import { t } from '@/locale';
 import { deleteFood, readFood, saveFood } from '@/records/health/food';
 
@@ -27,8 +25,7 @@ const schema = z.object({
     carbsG: nutrientField('carbsG'),
 });
 
-function FoodForm({ entry, date, deletion }: EntryFormProps<Food>) {
-    const write = useWrite();
+function FoodForm({ entry, date, deletion, onSave }: EntryFormProps<Food>) {
     const form = useScreenForm({
         schema,
         defaultValues: {
@@ -38,7 +35,7 @@ function FoodForm({ entry, date, deletion }: EntryFormProps<Food>) {
                 NUTRIENTS.map((nutrient) => [nutrient, fieldText(entry?.[nutrient])]),
             ),
         },
-        onSave: (values) => write(saveFood, { ...values, id: entry?.id ?? newId() }),
+        onSave,
     });
     const { control } = form;
     return (
@@ -77,5 +74,5 @@ function FoodForm({ entry, date, deletion }: EntryFormProps<Food>) {
 }
 
 export const FoodFormScreen = () => (
-    <EntryFormRoute read={readFood} remove={deleteFood} Form={FoodForm} />
+    <EntryFormRoute read={readFood} save={saveFood} remove={deleteFood} Form={FoodForm} />
 );

@@ -6,12 +6,10 @@ import { MomentField } from '@/components/forms/moment-field';
 import { Stat } from '@/components/layout/card';
 import { Row } from '@/components/layout/stacks';
 import { ErrorText } from '@/components/text';
-import { newId } from '@/device/id';
 import { localDateOf } from '@/domain/dates';
 import { formatMinutes } from '@/domain/format';
 import { SLEEP_KINDS, sleepMinutes, sleepSpan, type Sleep } from '@/domain/health';
 import { useAction } from '@/hooks/use-action';
-import { useWrite } from '@/hooks/use-diary';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { t } from '@/locale';
 import { formatTimeOfDay } from '@/locale/dates';
@@ -31,8 +29,7 @@ interface Picked {
     end?: string;
 }
 
-function SleepForm({ entry, date, deletion }: EntryFormProps<Sleep>) {
-    const write = useWrite();
+function SleepForm({ entry, date, deletion, onSave }: EntryFormProps<Sleep>) {
     const [kind, setKind] = useState(entry?.kind ?? 'night');
     const [picked, setPicked] = useState<Picked | null>(null);
     const [error, setError] = useState<string | null>(null);
@@ -48,7 +45,7 @@ function SleepForm({ entry, date, deletion }: EntryFormProps<Sleep>) {
     const span = entry && !picked ? entry : sleepSpan(shown.date, shown.start, shown.end);
 
     const [save, isSaving] = useAction(() =>
-        write(saveSleep, { id: newId(), ...entry, ...span, kind }).then(
+        onSave({ ...span, kind }).then(
             () => leave(),
             (refusal) => setError(describeError(refusal)),
         ),
@@ -86,5 +83,5 @@ function SleepForm({ entry, date, deletion }: EntryFormProps<Sleep>) {
 }
 
 export const SleepFormScreen = () => (
-    <EntryFormRoute read={readSleep} remove={deleteSleep} Form={SleepForm} />
+    <EntryFormRoute read={readSleep} save={saveSleep} remove={deleteSleep} Form={SleepForm} />
 );

@@ -2,7 +2,7 @@ import { BarChart } from '@/components/charts/bar-chart';
 import { ChartCard } from '@/components/charts/chart-card';
 import { Caption } from '@/components/text';
 import { addDays, dayNumber, type IsoDate } from '@/domain/dates';
-import { formatMinutes } from '@/domain/format';
+import { formatMinutes, NO_VALUE } from '@/domain/format';
 import { sleepMinutes, type Sleep } from '@/domain/health';
 import { groupBy, sumOf } from '@/domain/lists';
 import { bucketsOf } from '@/domain/series';
@@ -24,19 +24,24 @@ const averageOf = (values: number[]) =>
     values.length > 0 ? sumOf(values, Number) / values.length : null;
 
 /** A bar per day or, over a long range, per stretch of days with its average. */
-function SleepChart({ entries, to }: { entries: Sleep[]; to: IsoDate }) {
+function SleepChart({ entries, date }: { entries: Sleep[]; date: IsoDate }) {
     const goal = useRead(readGoals).data?.sleepMin;
     const days = [...groupBy(entries, ({ date }) => date)].map(([date, sleeps]) => ({
         date,
         value: sumOf(sleeps, sleepMinutes),
+        hasNight: sleeps.some(({ kind }) => kind === 'night'),
     }));
     const [first] = days;
     if (!first) return null;
 
+    const last = days.at(-1)?.date ?? date;
+    const to = last > date ? last : date;
     const dayCount = Math.max(FEWEST_DAYS, dayNumber(to) - dayNumber(first.date) + 1);
     const from = addDays(to, 1 - dayCount);
     const buckets = bucketsOf(days, { from, to }, Math.ceil(dayCount / MOST_BARS));
-    const average = formatMinutes(averageOf(days.map(({ value }) => value)) ?? 0);
+    // A day with only a nap is a day whose night was not logged.
+    const minutes = averageOf(days.filter(({ hasNight }) => hasNight).map(({ value }) => value));
+    const average = minutes === null ? NO_VALUE : formatMinutes(minutes);
     return (
         <ChartCard title={t('health:sleep.average')} figure={average}>
             <BarChart
@@ -66,7 +71,7 @@ export function SleepTab(props: TabProps) {
     const query = useRead(listSleep, range);
     return (
         <EntryList {...props} subject="sleep" query={query} describe={describeSleep}>
-            <SleepChart entries={query.data ?? []} to={props.date} />
+            <SleepChart entries={query.data ?? []} date={props.date} />
             {spanSwitch}
         </EntryList>
     );

@@ -5,12 +5,13 @@ import { addDays, type IsoDate } from '@/domain/dates';
 import { t } from '@/locale';
 
 const SPANS = ['month', 'year', 'all'] as const;
-const BEFORE_ANY_DIARY = '0000';
+const EVERYTHING = { from: '0000', to: '9999-12-31' };
 
-/** The range of a chart, which ends on the chosen date, and the switch that sets its length. */
+/** The range of a chart, up to the chosen date, and the switch that sets its length. */
 export function useSpan(to: IsoDate) {
     const [span, setSpan] = useState<(typeof SPANS)[number]>('month');
-    const from = span === 'all' ? BEFORE_ANY_DIARY : addDays(to, span === 'month' ? -29 : -364);
+    const range =
+        span === 'all' ? EVERYTHING : { from: addDays(to, span === 'month' ? -29 : -364), to };
     const spanSwitch = (
         <Segmented
             label={t('health:span')}
@@ -20,5 +21,5 @@ export function useSpan(to: IsoDate) {
             onChange={setSpan}
         />
     );
-    return { range: { from, to }, spanSwitch };
+    return { range, spanSwitch };
 }

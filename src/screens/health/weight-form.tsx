@@ -6,24 +6,21 @@ import { FormValue } from '@/components/forms/form-value';
 import { MomentField } from '@/components/forms/moment-field';
 import { requiredField } from '@/components/forms/rules';
 import { useScreenForm } from '@/components/forms/use-screen-form';
-import { newId } from '@/device/id';
 import { readWeight } from '@/domain/typing/numbers';
 import { weightText } from '@/domain/workout/fields';
-import { useWrite } from '@/hooks/use-diary';
 import { t } from '@/locale';
 import { deleteWeighing, readWeighing, saveWeighing, type Weighing } from '@/records/health/weight';
 import { useSettings } from '@/stores/settings';
 
 import { EntryFormRoute, type EntryFormProps } from './entry-form';
 
-function WeightForm({ entry, date, deletion }: EntryFormProps<Weighing>) {
+function WeightForm({ entry, date, deletion, onSave }: EntryFormProps<Weighing>) {
     const settings = useSettings();
     const unit = settings.weightUnit;
-    const write = useWrite();
     const form = useScreenForm({
         schema: z.object({ date: z.string(), kg: requiredField((text) => readWeight(text, unit)) }),
         defaultValues: { date, kg: weightText(entry?.kg ?? null, settings) },
-        onSave: (values) => write(saveWeighing, { ...values, id: entry?.id ?? newId() }),
+        onSave,
     });
     return (
         <FormScreen
@@ -46,5 +43,10 @@ function WeightForm({ entry, date, deletion }: EntryFormProps<Weighing>) {
 }
 
 export const WeightFormScreen = () => (
-    <EntryFormRoute read={readWeighing} remove={deleteWeighing} Form={WeightForm} />
+    <EntryFormRoute
+        read={readWeighing}
+        save={saveWeighing}
+        remove={deleteWeighing}
+        Form={WeightForm}
+    />
 );

@@ -11,7 +11,7 @@ import type { DayLocation, ProgramDay } from '@/domain/program';
 import { kindOf } from '@/domain/program-edit';
 import { goBack } from '@/hooks/go-back';
 import { useAction } from '@/hooks/use-action';
-import { useLeaveGuard } from '@/hooks/use-leave-guard';
+import { confirmDiscard, useLeaveGuard } from '@/hooks/use-leave-guard';
 import { t } from '@/locale';
 
 import { BuilderDays } from './builder-days';
@@ -37,8 +37,12 @@ export function BuilderScreen() {
         days: null,
     });
     const { goal, dayCount, location } = answers;
-    const answer = (changes: Partial<Answers>) =>
-        setAnswers({ ...answers, days: null, ...changes });
+    /** Another answer brings another suggestion, in place of the exercises chosen so far. */
+    async function answer<Name extends keyof Answers>(name: Name, value: Answers[Name]) {
+        if (answers[name] === value || (answers.days && !(await confirmDiscard()))) return;
+        setAnswers({ ...answers, days: null, [name]: value });
+    }
+
     const days = answers.days ?? suggestDays(goal, dayCount, location);
     const step = STEPS[stepIndex] ?? 'goal';
 
@@ -80,7 +84,7 @@ export function BuilderScreen() {
                     options={GOALS}
                     labelOf={(option) => t(`programs:builder.goal.${option}`)}
                     value={goal}
-                    onChange={(chosen) => answer({ goal: chosen })}
+                    onChange={(chosen) => answer('goal', chosen)}
                 />
             )}
             {step === 'days' && (
@@ -89,17 +93,20 @@ export function BuilderScreen() {
                     options={DAYS_PER_WEEK}
                     labelOf={String}
                     value={dayCount}
-                    onChange={(chosen) => answer({ dayCount: chosen })}
+                    onChange={(chosen) => answer('dayCount', chosen)}
                 />
             )}
             {step === 'location' && (
                 <LocationChoice
                     value={location}
-                    onChange={(chosen) => answer({ location: chosen })}
+                    onChange={(chosen) => answer('location', chosen)}
                 />
             )}
             {step === 'exercises' && (
-                <BuilderDays days={days} onChange={(changed) => answer({ days: changed })} />
+                <BuilderDays
+                    days={days}
+                    onChange={(changed) => setAnswers({ ...answers, days: changed })}
+                />
             )}
         </StepScreen>
     );

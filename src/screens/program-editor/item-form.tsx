@@ -6,10 +6,12 @@ import { FormScreen } from '@/components/forms/form-screen';
 import { useScreenForm } from '@/components/forms/use-screen-form';
 import { Row } from '@/components/layout/stacks';
 import { LoadedScreen, NotFoundScreen } from '@/components/layout/states';
+import { formatClock } from '@/domain/format';
 import { paceSuffix } from '@/domain/pace';
 import { plannedPaceUnit, type PlannedItem } from '@/domain/program';
 import { changeItem } from '@/domain/program-edit';
 import { valueOf } from '@/domain/typing/reading';
+import { readRest, readTime } from '@/domain/typing/time';
 import { t } from '@/locale';
 import { useSettings } from '@/stores/settings';
 
@@ -34,8 +36,9 @@ function ItemForm({
         onSave: (prescription) => onSave({ ...item, prescription }),
     });
     const { control } = form;
-    const distance = useWatch({ control, name: 'distance' });
-    const unit = valueOf(readPlannedDistance(distance, type, usualUnit))?.unit ?? usualUnit;
+    const typed = useWatch({ control });
+    const unit =
+        valueOf(readPlannedDistance(typed.distance ?? '', type, usualUnit))?.unit ?? usualUnit;
     const count = { control, inputMode: 'numeric', selectTextOnFocus: true } as const;
     // Times and units need a colon and letters, which number pads lack.
     const text = {
@@ -44,7 +47,18 @@ function ItemForm({
         autoCorrect: false,
         selectTextOnFocus: true,
     } as const;
-    const time = { ...text, help: t('programs:item.timeHelp') };
+    const time = (
+        name: 'restSetSec' | 'restAfterSec' | 'durationSec',
+        example = t('programs:item.timeHelp'),
+    ) => {
+        const seconds = valueOf((name === 'durationSec' ? readTime : readRest)(typed[name] ?? ''));
+        const reading = seconds === null ? typed[name] : formatClock(seconds);
+        return {
+            ...text,
+            name,
+            help: reading === typed[name] ? example : t('programs:item.readAs', { time: reading }),
+        };
+    };
 
     return (
         <FormScreen title={name} form={form}>
@@ -66,12 +80,10 @@ function ItemForm({
                         />
                     </Row>
                     <FormField
-                        {...text}
-                        name="durationSec"
+                        {...time('durationSec', t('programs:item.timedHelp'))}
                         label={t('programs:item.time')}
-                        help={t('programs:item.timedHelp')}
                     />
-                    <FormField {...time} name="restSetSec" label={t('restSetSec')} />
+                    <FormField {...time('restSetSec')} label={t('restSetSec')} />
                 </>
             ) : (
                 <>
@@ -85,11 +97,9 @@ function ItemForm({
                             help={t(`programs:item.distanceHelp.${type}`)}
                         />
                         <FormField
-                            {...text}
+                            {...time('durationSec', t('programs:item.durationHelp'))}
                             fills
-                            name="durationSec"
                             label={t('programs:item.duration')}
-                            help={t('programs:item.durationHelp')}
                         />
                     </Row>
                     <FormField
@@ -100,10 +110,10 @@ function ItemForm({
                             unit: paceSuffix(plannedPaceUnit(type, unit)),
                         })}
                     />
-                    <FormField {...time} name="restSetSec" label={t('programs:item.restRepeat')} />
+                    <FormField {...time('restSetSec')} label={t('programs:item.restRepeat')} />
                 </>
             )}
-            <FormField {...time} name="restAfterSec" label={t('restAfterSec')} />
+            <FormField {...time('restAfterSec')} label={t('restAfterSec')} />
         </FormScreen>
     );
 }

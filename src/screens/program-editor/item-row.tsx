@@ -21,8 +21,12 @@ import { RADIUS, themedStyles } from '@/theme';
 
 import type { DayProps } from './day-heading';
 
-// Without this a browser scrolls instead of dragging.
-const grabsTouches = Platform.OS === 'web' && ({ touchAction: 'none' } as ViewStyle);
+// A drag that starts after the finger has lifted stays armed, and the next scroll would reorder.
+// So a browser starts it with no delay, and a phone only while the handle is held.
+const dragHandle = (onDrag: () => void) =>
+    Platform.OS === 'web'
+        ? { onPressIn: onDrag, delayPressIn: 0, style: { touchAction: 'none' } as ViewStyle }
+        : { onLongPress: onDrag, delayLongPress: 120 };
 
 interface ItemRowProps extends DayProps {
     item: PlannedItem;
@@ -63,8 +67,7 @@ export function ItemRow({ program, day, item, edit, isDragged, onDrag }: ItemRow
                 kind="plain"
                 icon={GripVertical}
                 label={t('programs:item.drag', { name })}
-                onPressIn={onDrag}
-                style={grabsTouches}
+                {...dragHandle(onDrag)}
             />
             <Column fills>
                 <ListRow

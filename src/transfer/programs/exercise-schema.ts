@@ -12,7 +12,7 @@ import {
 } from '@/domain/program';
 import { readDistance, readNumber } from '@/domain/typing/numbers';
 import { accept, andThen, reject, tidy, type Reader } from '@/domain/typing/reading';
-import { readPace, readRest, readTime } from '@/domain/typing/time';
+import { readPace, readRest, readSeconds } from '@/domain/typing/time';
 import { fromMetres, SPORT_UNITS } from '@/domain/units';
 import { t } from '@/locale';
 import { describeProblem } from '@/locale/problems';
@@ -26,18 +26,16 @@ import {
     requiredValue,
 } from '../replies/values';
 
-const readReps: Reader<number> = (text) => readNumber(text, { min: 1, max: LIMITS.reps });
+/** Chatbots write 0 for a field that does not apply. */
+const readReps: Reader<number> = (text) =>
+    andThen(readNumber(text.replace(/reps?\s*$/i, ''), { max: LIMITS.reps }), (reps) =>
+        accept(reps || null),
+    );
 
 const readRepRange: Reader<[number, number]> = (text) => {
     const [, from = text, to = from] = /^(.+?)(?:[-–—]|to)(.+)$/.exec(text.slice(0, 24)) ?? [];
     return andThen(readReps(from), (min) => andThen(readReps(to), (max) => accept([min, max])));
 };
-
-/** In a file a bare number counts seconds; on the keypad 120 would be 1:20. */
-const inSeconds =
-    (read: Reader<number>): Reader<number> =>
-    (text) =>
-        read(text.trim().replace(/^[\d.]+$/, '$& s'));
 
 const PACE_PER: Record<string, PaceUnit> = {
     km: 'km',
@@ -52,27 +50,29 @@ const readTargetPace: Reader<{ seconds: number; per: PaceUnit | undefined }> = (
     const text = tidy(typed).replaceAll(' ', '');
     if (text === '') return accept<never>(null);
     const [, clock, per] =
-        /^(\d+:\d\d)(?:min)?(?:(?:\/|per)(km|mile|mi|100m|100yd))?$/.exec(text) ?? [];
+        /^(\d+:\d\d)(?:min)?(?:(?:\/|per)(km|mile|mi|100m|100yd|100))?$/.exec(text) ?? [];
     if (!clock) return reject({ code: 'notPace' });
     return andThen(readPace(clock), (seconds) =>
         accept(seconds ? { seconds, per: PACE_PER[per ?? ''] } : null),
     );
 };
 
-const readText: Reader<string> = (text) => accept(text.trim() || null);
+const readText: Reader<string> = (text) => accept(text.trim().replace(/^0$/, '') || null);
 
 const fields = objectOf({
     name: requiredValue(readName),
-    type: optionalValue(readWord(EXERCISE_TYPES)),
+    type: optionalValue(
+        readWord(EXERCISE_TYPES, { run: 'cardio', running: 'cardio', swimming: 'swim' }),
+    ),
     sets: optionalValue((text) => readNumber(text, { min: 1, max: LIMITS.repeatsPerBlock })),
     reps: optionalValue(readRepRange),
     repsMin: optionalValue(readReps),
     repsMax: optionalValue(readReps),
-    restSetSec: optionalValue(inSeconds(readRest)),
-    restAfterSec: optionalValue(inSeconds(readRest)),
+    restSetSec: optionalValue(readRest),
+    restAfterSec: optionalValue(readRest),
     distance: optionalValue(readText),
     distanceUnit: optionalValue(readText),
-    durationSec: optionalValue(inSeconds(readTime)),
+    durationSec: optionalValue(readSeconds),
     targetPace: optionalValue(readTargetPace),
 });
 
@@ -82,16 +82,15 @@ type Complain = (field: keyof Fields, message: string) => void;
 const LONGEST_HOLD_SEC = 300;
 
 /** For a new exercise that names no type. The review shows the result. */
-function likelyType({
-    name,
-    distance,
-    distanceUnit,
-    targetPace,
-    durationSec,
-}: Fields): ExerciseType {
-    if (!distance && !targetPace && (durationSec ?? 0) <= LONGEST_HOLD_SEC) return 'strength';
-    const isSwim = /swim|stroke|freestyle|crawl|butterfly|medley|pool/i.test(name);
-    return isSwim || /y/i.test(`${distance}${distanceUnit}`) ? 'swim' : 'cardio';
+function likelyType(given: Fields): ExerciseType {
+    const { name, distance, distanceUnit, targetPace, durationSec } = given;
+    const isSwim =
+        /swim|stroke|freestyle|butterfly|medley|pool/i.test(name) ||
+        /y/i.test(`${distance}${distanceUnit}`);
+    const isCardio =
+        /\b(run|jog|sprint|ride|bike|cycl)/i.test(name) || (durationSec ?? 0) > LONGEST_HOLD_SEC;
+    if (!distance && !targetPace && !(durationSec && (isSwim || isCardio))) return 'strength';
+    return isSwim ? 'swim' : 'cardio';
 }
 
 function readCourse(
@@ -100,7 +99,10 @@ function readCourse(
     complain: Complain,
 ) {
     const none = { distance: null, distanceUnit: null, targetPaceSec: null };
-    if (type === 'strength') return none;
+    if (type === 'strength') {
+        if (distance) complain('distance', t('ai:reply.liftDistance'));
+        return none;
+    }
 
     const hasOwnUnit = /[a-z]/i.test(distance ?? '');
     if (distance && !hasOwnUnit && !distanceUnit) complain('distanceUnit', t('ai:reply.missing'));
@@ -144,10 +146,13 @@ export const exerciseSchema = ({ resolve, defaultRests }: ExerciseCatalogue) =>
             const exercise = resolve(given.name, given.type ?? likelyType(given));
             const { type, name } = exercise;
             const repsMin = given.repsMin ?? given.reps?.[0] ?? given.repsMax;
+            const repsMax = given.repsMax ?? given.reps?.[1] ?? repsMin;
+            // "1 rep" beside a time, or on a run, only fills the field.
+            const isFiller = repsMax === 1 && (type !== 'strength' || given.durationSec);
+            const isHold = exercise.isTimed && given.durationSec;
             const prescription: Prescription = {
                 sets: given.sets ?? 1,
-                repsMin,
-                repsMax: given.repsMax ?? given.reps?.[1] ?? repsMin,
+                ...(isFiller || isHold ? { repsMin: null, repsMax: null } : { repsMin, repsMax }),
                 restSetSec: given.restSetSec ?? defaultRests.restSetSec,
                 restAfterSec: given.restAfterSec ?? defaultRests.restAfterSec,
                 durationSec: given.durationSec || null,

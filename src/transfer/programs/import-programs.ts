@@ -7,7 +7,7 @@ import { updateProgram, type ProgramContent } from '@/domain/program-diff';
 import { Refusal } from '@/domain/refusal';
 import { t } from '@/locale';
 import { ensureExercises, listAllExercises } from '@/records/exercises';
-import { readProgram } from '@/records/programs/read';
+import { listPrograms } from '@/records/programs/read';
 import { addProgram, editProgram } from '@/records/programs/write';
 
 import { readPrograms } from './read-programs';
@@ -27,11 +27,16 @@ export async function planImport(
     defaultRests: Rests,
 ): Promise<ImportPlan> {
     const { programs, newExercises } = readPrograms(text, await listAllExercises(db), defaultRests);
-    const target = targetId === null ? null : await readProgram(db, targetId);
+    const stored = targetId === null ? [] : await listPrograms(db);
+    const target = stored.find(({ id }) => id === targetId);
     if (targetId !== null && !target) throw new Refusal(t('errors.notFoundDetail'));
 
     const namesake = programs.find(({ name }) => nameKey(name) === nameKey(target?.name ?? ''));
     const update = namesake ?? (programs.length === 1 ? programs[0] : undefined);
+    const other =
+        !namesake && update && stored.find(({ name }) => nameKey(name) === nameKey(update.name));
+    if (target && other)
+        throw new Refusal(t('ai:reply.otherProgram', { named: other.name, chosen: target.name }));
     return {
         newExercises,
         programs: programs.map((incoming) =>

@@ -32,12 +32,16 @@ export interface ProgramReply {
 function fileSchema(catalogue: ExerciseCatalogue) {
     const day = objectOf({
         title: requiredValue(readName),
-        location: requiredValue(readWord(LOCATIONS)),
+        location: requiredValue(
+            readWord(LOCATIONS, { outdoors: 'outdoor', outside: 'outdoor', pool: 'gym' }),
+        ),
         exercises: listOf(exerciseSchema(catalogue), 0, LIMITS.exercisesPerDay),
     });
     const program = objectOf({
         name: requiredValue(readName),
-        kind: optionalValue(readWord(PROGRAM_KINDS)),
+        kind: optionalValue(
+            readWord(PROGRAM_KINDS, { cardio: 'running', swim: 'mixed', swimming: 'mixed' }),
+        ),
         days: listOf(day, 0, LIMITS.daysPerProgram),
     });
     return objectOf({
@@ -57,7 +61,11 @@ export function readPrograms(
 
     function resolve(name: string, type: ExerciseType): ExerciseBrief {
         const key = nameKey(name);
-        const found = byName.get(key);
+        // "Squats" and "Crunches" must not start histories of their own.
+        const found =
+            byName.get(key) ??
+            byName.get(key.replace(/s$/, '')) ??
+            byName.get(key.replace(/es$/, ''));
         if (found) return found;
         const exercise = newCustomExercise(newId(), name, type);
         byName.set(key, exercise);

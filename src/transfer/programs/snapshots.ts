@@ -60,6 +60,15 @@ export async function readLatestSnapshot(db: Db): Promise<Snapshot | null> {
     return latest && present.includes(latest.filePath) ? latest : null;
 }
 
+/** A program that still has the same days keeps the progress that its workouts have made. */
+function withProgressOf(current: Program[], old: Program): Program {
+    const dayIds = ({ days }: Program) => days.map(({ id }) => id).join();
+    const same = current.find(
+        (program) => program.id === old.id && dayIds(program) === dayIds(old),
+    );
+    return { ...old, nextDayIndex: (same ?? old).nextDayIndex };
+}
+
 /** Puts the programs back as they were. Workouts, and the exercises that they use, stay. */
 export async function rollBack(diary: Diary): Promise<void> {
     await diary.write(async (db) => {
@@ -67,7 +76,11 @@ export async function rollBack(diary: Diary): Promise<void> {
         if (!snapshot) throw new Refusal(t('data:rollBack.none'));
         const file: SnapshotFile = JSON.parse(await files.readText(snapshot.filePath));
         await ensureExercises(db, exercisesIn(file.programs));
-        await replacePrograms(db, file.programs);
+        const current = await listPrograms(db);
+        await replacePrograms(
+            db,
+            file.programs.map((old) => withProgressOf(current, old)),
+        );
         await deleteUntouchedExercises(db, file.addedExerciseIds);
         await deleteSnapshot(db, snapshot.id);
     });

@@ -27,11 +27,14 @@ const TOKEN = new RegExp(
 const MOST_MISSING_COMMAS = 200;
 const BARE_NEIGHBOURS = /[^\s,:]\s+(?=[^\s,:])/g;
 
+// A bare "...", or a comment that stands in for content.
+const ELISION =
+    /^(\/[/*]\s*)?(\.\.\.|…)|^\/[^]*\b(omitted|(remaining|other) (days|weeks|exercises))\b/i;
+
 interface Span {
     json: string;
     end: number;
     isClosed: boolean;
-    /** It has "..." where content was left out. */
     isElided: boolean;
     missingCommas: number;
 }
@@ -44,6 +47,7 @@ function spanFrom(text: string, start: number): Span {
         const [token] = match;
         gap += text.slice(span.end, match.index);
         span.end = TOKEN.lastIndex;
+        span.isElided ||= ELISION.test(token);
         if (token.startsWith('/')) continue;
 
         const closes = token === '}' || token === ']';
@@ -54,7 +58,6 @@ function spanFrom(text: string, start: number): Span {
         span.json += closes ? gap.trimEnd().replace(/,$/, '') : gap;
         span.json += isBareText ? `:"${token.slice(1).trim()}"` : token;
         span.missingCommas += (isSeparated ? 0 : 1) + (gap.match(BARE_NEIGHBOURS)?.length ?? 0);
-        span.isElided ||= token === '...' || token === '…';
         depth += closes ? -1 : Number('{['.includes(token));
         span.isClosed = depth === 0;
         [gap, previous] = ['', token];
@@ -91,8 +94,15 @@ export function findJson(reply: string, key: string): unknown {
         .replace(/[\u200b\ufeff]/g, '');
 
     const spans = spansIn(text);
-    if (spans.some(({ isClosed }) => !isClosed)) throw new Refusal(t('ai:reply.unfinished'));
     const candidates = spans.filter(({ json }) => json.includes(key));
+    // Prose after a whole reply may quote a scrap of it, which is no second reply.
+    const open = spans.find(({ isClosed }) => !isClosed);
+    if (
+        open &&
+        (candidates.length === 0 || candidates.includes(open) || open.json.includes('version'))
+    ) {
+        throw new Refusal(t('ai:reply.unfinished'));
+    }
     const whole = new Set(candidates.filter(({ isElided }) => !isElided).map(({ json }) => json));
     const [json] = whole;
 

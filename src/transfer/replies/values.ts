@@ -44,12 +44,17 @@ export const readName: Reader<string> = (text) => {
         : accept(name || null);
 };
 
-/** One of a few words, in any case, singular or plural. */
+/** One of a few words, or another name for one, in any case. */
 export const readWord =
-    <Word extends string>(words: readonly Word[]): Reader<Word> =>
+    <Word extends string>(
+        words: readonly Word[],
+        synonyms: Record<string, NoInfer<Word>> = {},
+    ): Reader<Word> =>
     (text) => {
         const typed = tidy(text);
-        const word = words.find((known) => typed === known || typed === `${known}s`);
+        const word = Object.hasOwn(synonyms, typed)
+            ? synonyms[typed]
+            : words.find((known) => known === typed);
         return word || !typed
             ? accept(word ?? null)
             : reject({ code: 'notOneOf', limit: words.join(', ') });

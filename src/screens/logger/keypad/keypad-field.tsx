@@ -55,7 +55,8 @@ export function KeypadField(props: KeypadFieldProps) {
                 selectionColor={colors.invisible}
                 inputMode="none"
                 caretHidden
-                selectTextOnFocus
+                // Browsers select a moment after the focus, which could catch the first key.
+                selectTextOnFocus={text !== ''}
                 autoCorrect={false}
                 autoComplete="off"
                 maxLength={LONGEST_TEXT}

@@ -53,7 +53,7 @@ export function EntryHeader({ id }: { id: string }) {
             type,
             isTimed: entry.sets[0]?.isTimed ?? false,
             pool: type === 'swim' && poolName(entry),
-            target: type === 'strength' && describeEffort(entry, entry.targetTimeSec),
+            target: describeEffort(entry, type === 'strength' ? entry.targetTimeSec : null),
             advice: last && recommend(last.sets, entry),
         };
     });
