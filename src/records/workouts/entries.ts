@@ -1,9 +1,9 @@
-import { eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
+import { eq, getTableColumns, inArray, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import type { Db } from '@/db/connection';
 import { exercises, segments, sessionExercises, setEntries } from '@/db/schema';
 import { groupBy } from '@/domain/lists';
-import type { Entry } from '@/domain/workout/model';
+import type { Entry, SegmentRow, SetRow } from '@/domain/workout/model';
 
 import { briefColumns } from '../exercises';
 
@@ -22,12 +22,31 @@ function withoutPlace<
 }
 
 const entryColumns = withoutPlace(getTableColumns(sessionExercises));
-const setColumns = withoutPlace(getTableColumns(setEntries));
-const segmentColumns = withoutPlace(getTableColumns(segments));
 
-function byEntry<Row>(rows: { entryId: string; row: Row }[]) {
-    const groups = groupBy(rows, ({ entryId }) => entryId);
-    return (entryId: string) => groups.get(entryId)?.map(({ row }) => row) ?? [];
+/** The sets or segments of some entries, looked up by entry id. */
+async function loadRows<Row>(
+    db: Db,
+    table: typeof setEntries | typeof segments,
+    entryIds: SQLWrapper,
+) {
+    const own = withoutPlace(getTableColumns(table));
+    const columns = Object.entries(own);
+    // Mapped here, because Drizzle's general mapper is slow over a month of rows.
+    const rows: unknown[][] = await db
+        .select({ ...own, entryId: table.sessionExerciseId })
+        .from(table)
+        .where(inArray(table.sessionExerciseId, entryIds))
+        .orderBy(table.order)
+        .values();
+    const toRow = (values: unknown[]) => {
+        const row: Record<string, unknown> = {};
+        columns.forEach(([name, column], index) => {
+            row[name] = values[index] === null ? null : column.mapFromDriverValue(values[index]);
+        });
+        return row as Row;
+    };
+    const byEntry = groupBy(rows, (values) => values.at(-1));
+    return (entryId: string) => byEntry.get(entryId)?.map(toRow) ?? [];
 }
 
 /** Loads the SessionExercise rows that match, with their sets and segments, in three statements. */
@@ -45,24 +64,10 @@ export async function loadEntries(db: Db, filter: SQL | undefined): Promise<Stor
         .orderBy(sessionExercises.order);
     const entryIds = db.select({ id: sessionExercises.id }).from(sessionExercises).where(filter);
 
-    const setsOf = byEntry(
-        heads.some(({ exercise }) => exercise.type === 'strength')
-            ? await db
-                  .select({ entryId: setEntries.sessionExerciseId, row: setColumns })
-                  .from(setEntries)
-                  .where(inArray(setEntries.sessionExerciseId, entryIds))
-                  .orderBy(setEntries.order)
-            : [],
-    );
-    const segmentsOf = byEntry(
-        heads.some(({ exercise }) => exercise.type !== 'strength')
-            ? await db
-                  .select({ entryId: segments.sessionExerciseId, row: segmentColumns })
-                  .from(segments)
-                  .where(inArray(segments.sessionExerciseId, entryIds))
-                  .orderBy(segments.order)
-            : [],
-    );
+    const hasSets = heads.some(({ exercise }) => exercise.type === 'strength');
+    const hasSegments = heads.some(({ exercise }) => exercise.type !== 'strength');
+    const setsOf = hasSets ? await loadRows<SetRow>(db, setEntries, entryIds) : () => [];
+    const segmentsOf = hasSegments ? await loadRows<SegmentRow>(db, segments, entryIds) : () => [];
     return heads.map(({ sessionId, date, own, exercise }) => ({
         sessionId,
         date,
