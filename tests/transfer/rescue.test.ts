@@ -120,6 +120,15 @@ test.each([0.03, 0.1, 0.11, 0.12])(
     },
 );
 
+test('zeroed pages of the schema lose nothing', async () => {
+    const original = await yearOfTraining();
+    const before = await dumpOf(original);
+    const pages = await original.borrow((db) => leafPagesOf(db, 'sqlite_schema'));
+    expect(pages.length).toBeGreaterThan(1);
+    const { dump } = await rescueAfter((file) => pages.forEach((page) => zeroPage(file, page)));
+    expect(dump).toEqual(before);
+});
+
 test('junk fails to open, rescues nothing, and is kept through a reset', async () => {
     await newDiary();
     killApp();

@@ -42,3 +42,8 @@ export async function incompleteTables(connection: Connection): Promise<string[]
 export async function hasBrokenLinks(connection: Connection): Promise<boolean> {
     return (await connection.query('select 1 from pragma_foreign_key_check limit 1')).length > 0;
 }
+
+export async function rootPagesOf(connection: Connection): Promise<number[]> {
+    const rows = await connection.query('select rootpage from sqlite_master');
+    return rows.map(([page]) => Number(page));
+}
