@@ -58,6 +58,15 @@ test.each([
     ).toBe(count);
 });
 
+test('the screen stays awake when a repeated workout replaces the logger', async () => {
+    const { id } = await log(await newDiary(), [entryOf('squat', [set(80, 5)])]);
+    await renderApp(`/workout/${id}`);
+    await tap('Options for this workout', 'Repeat this workout');
+    const [[first], [second]] = activateKeepAwakeAsync.mock.calls;
+    expect(deactivateKeepAwake).toHaveBeenCalledWith(first);
+    expect(deactivateKeepAwake).not.toHaveBeenCalledWith(second);
+});
+
 test('the back button closes a sheet, then the keypad', async () => {
     const handlers = [];
     jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_event, handler) => {
