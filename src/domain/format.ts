@@ -1,4 +1,11 @@
-import { fromKg, fromMetres, roundTo, type DistanceUnit, type WeightUnit } from './units';
+import {
+    fromKg,
+    fromMetres,
+    isRoadUnit,
+    roundTo,
+    type DistanceUnit,
+    type WeightUnit,
+} from './units';
 
 export const NO_VALUE = '—';
 
@@ -14,6 +21,9 @@ export function formatClock(seconds: number): string {
     const fraction = `.${twoDigits(hundredths % 100)}`.replace(/\.?0*$/, '');
     return `${head}:${twoDigits(whole % 60)}${fraction}`;
 }
+
+/** A time as its field holds it. */
+export const clockText = (seconds: number | null) => (seconds === null ? '' : formatClock(seconds));
 
 /** 45 min, 7 h or 7 h 30 min. */
 export function formatMinutes(totalMinutes: number): string {
@@ -41,7 +51,7 @@ export const formatDistance = (metres: number, unit: DistanceUnit) =>
     `${fromMetres(metres, unit)} ${unit}`;
 
 /** Sums and derived distances need no more than this. */
-export const roughDecimals = (unit: DistanceUnit) => (unit === 'km' || unit === 'mi' ? 2 : 0);
+export const roughDecimals = (unit: DistanceUnit) => (isRoadUnit(unit) ? 2 : 0);
 
 export function formatTotalDistance(metres: number, unit: DistanceUnit): string {
     const shownUnit = unit === 'km' && metres > 0 && metres < 1000 ? 'm' : unit;

@@ -5,6 +5,9 @@ export const DISTANCE_UNITS = ['m', 'km', 'mi', 'yd'] as const;
 export type DistanceUnit = (typeof DISTANCE_UNITS)[number];
 export const ROAD_UNITS = ['km', 'mi'] as const;
 export type RoadUnit = (typeof ROAD_UNITS)[number];
+export const isRoadUnit = (unit: DistanceUnit | null): unit is RoadUnit =>
+    unit === 'km' || unit === 'mi';
+
 export type PoolUnit = Extract<DistanceUnit, 'm' | 'yd'>;
 
 /** The two settings that decide how values are shown. */

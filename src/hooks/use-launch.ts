@@ -1,9 +1,9 @@
 import { create } from 'zustand';
 
 import type { Diary } from '@/db/diary';
+import { now } from '@/device/clock';
 import { claimInstanceLock } from '@/device/instance-lock';
 import { DIARY_FILE, openConnection } from '@/device/sqlite';
-import { toInstant } from '@/domain/dates';
 import { openDiary } from '@/records/open-diary';
 import { replaceSettings } from '@/stores/settings';
 import { expireLatestZip } from '@/transfer/backup/latest-zip';
@@ -38,7 +38,7 @@ async function connect(): Promise<OpenDiary> {
 async function tidyUp(diary: Diary) {
     await ignoringFailure(takePendingSettings(diary, replaceSettings));
     await ignoringFailure(tidyFolder(SCRATCH));
-    await ignoringFailure(expireLatestZip(diary, toInstant(Date.now())));
+    await ignoringFailure(expireLatestZip(diary, now()));
 }
 
 let instanceLock: Promise<void> | undefined;

@@ -5,7 +5,7 @@ import { paceClock, type PaceUnit } from '../pace';
 import { readDistance, readNumber, readWeight } from '../typing/numbers';
 import type { Problem, Reading } from '../typing/reading';
 import { readPace, readTime } from '../typing/time';
-import { fromKg, fromMetres, type RoadUnit, type Units } from '../units';
+import { fromKg, fromMetres, isRoadUnit, type RoadUnit, type Units } from '../units';
 import type { RowPlace } from './edit';
 import { isSet, type Entry, type Row, type SegmentRow, type SetRow, type Workout } from './model';
 import {
@@ -41,8 +41,7 @@ function typeIntoSet(set: SetRow, field: Field, text: string, units: Units): Typ
 
 /** A row already in km or miles stays so; any other bare number follows the settings or pool. */
 function bareUnitOf(entry: Entry, { distanceM, distanceUnit }: SegmentRow, road: RoadUnit) {
-    const isRoadUnit = distanceUnit === 'km' || distanceUnit === 'mi';
-    return distanceM && isRoadUnit ? distanceUnit : usualUnitOf(entry, road);
+    return distanceM && isRoadUnit(distanceUnit) ? distanceUnit : usualUnitOf(entry, road);
 }
 
 function typeIntoSegment(

@@ -57,6 +57,8 @@ export interface Entry {
     segments: SegmentRow[];
 }
 
+export type Pool = Pick<Entry, 'poolLength' | 'poolUnit'>;
+
 export interface Workout {
     id: string;
     date: IsoDate;

@@ -1,4 +1,4 @@
-import { formatClock, formatDistance } from '../format';
+import { clockText, formatDistance } from '../format';
 import { LIMITS } from '../limits';
 import { convertPace, paceClock, paceUnitFor } from '../pace';
 import { readDistance, readNumber } from '../typing/numbers';
@@ -33,17 +33,16 @@ export function startingRepeat(entry: Entry, last: Entry | null, road: RoadUnit)
     }
     const [first] = block;
     const { distanceM, distanceUnit, timeSec, sendOffSec, restSec, targetPaceSecPerKm } = first;
-    const clock = (seconds: number | null) => (seconds ? formatClock(seconds) : '');
     const paceUnit = rowPaceUnit(entry, first, road);
     return {
         texts: {
             count: String(block.length),
             distance: distanceM ? formatDistance(distanceM, distanceUnit) : '',
-            rest: clock(sendOffSec ?? restSec),
+            rest: clockText((sendOffSec ?? restSec) || null),
             pace: targetPaceSecPerKm
                 ? paceClock(convertPace(targetPaceSecPerKm, 'km', paceUnit))
                 : '',
-            time: distanceM ? '' : clock(timeSec),
+            time: distanceM ? '' : clockText(timeSec || null),
         },
         isSendOff: sendOffSec !== null,
     };

@@ -3,8 +3,8 @@ import type { Sport } from '../exercise';
 import { LIMITS } from '../limits';
 import { convertPace, distanceUnitOf, paceSeconds, paceUnitFor, type PaceUnit } from '../pace';
 import type { Distance } from '../typing/numbers';
-import { roundTo, toMetres, type DistanceUnit, type RoadUnit } from '../units';
-import { isCompleted, type Entry, type SegmentRow } from './model';
+import { isRoadUnit, roundTo, toMetres, type DistanceUnit, type RoadUnit } from '../units';
+import { isCompleted, type Entry, type Pool, type SegmentRow } from './model';
 
 export const sportOf = (entry: Entry): Sport =>
     entry.exercise.type === 'swim' ? 'swim' : 'cardio';
@@ -122,7 +122,7 @@ export function lengthsOf(entry: Entry, distanceM: number | null): number | null
 export function stepDistance(entry: Entry, segment: SegmentRow, direction: -1 | 1): SegmentRow {
     const length = poolMetres(entry);
     const unit = length ? entry.poolUnit : segment.distanceUnit;
-    const step = length ?? toMetres(unit === 'km' || unit === 'mi' ? 0.1 : 100, unit);
+    const step = length ?? toMetres(isRoadUnit(unit) ? 0.1 : 100, unit);
     // From between two steps, the first tap goes to the nearer one in its direction.
     const place = roundTo((segment.distanceM ?? 0) / step, 3);
     const metres = roundTo(
@@ -134,7 +134,7 @@ export function stepDistance(entry: Entry, segment: SegmentRow, direction: -1 | 
 }
 
 /** Moves an entry to another pool. Rows still to swim keep their numbers in the new unit. */
-export function withPool(entry: Entry, pool: Pick<Entry, 'poolLength' | 'poolUnit'>): Entry {
+export function withPool(entry: Entry, pool: Pool): Entry {
     const inNewUnit = (segment: SegmentRow): SegmentRow => {
         const { distanceM, distanceUnit } = segment;
         const distance = distanceM && roundTo(distanceM / toMetres(1, distanceUnit), 2);

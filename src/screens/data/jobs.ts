@@ -1,12 +1,10 @@
-import { toInstant } from '@/domain/dates';
+import { now } from '@/device/clock';
 import { t } from '@/locale';
 import { useOverlays } from '@/stores/overlays';
 import { useSettings } from '@/stores/settings';
 import type { BackupJob } from '@/transfer/backup/create';
 import type { Step } from '@/transfer/backup/format';
 import type { DeviceDiary } from '@/transfer/working-copy';
-
-export const now = () => toInstant(Date.now());
 
 export const showStep = (step: Step | 'rescuing') =>
     useOverlays.setState({ progress: t(`data:step.${step}`) });

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { now } from '@/device/clock';
 import { useAction } from '@/hooks/use-action';
 import { launch } from '@/hooks/use-launch';
 import { t } from '@/locale';
@@ -9,7 +10,7 @@ import { installRescue, stageRescue, type StagedRescue } from '@/transfer/rescue
 import { resetDiary } from '@/transfer/reset';
 import { takePendingSettings, type DeviceDiary } from '@/transfer/working-copy';
 
-import { now, showStep, withProgress } from './jobs';
+import { showStep, withProgress } from './jobs';
 import { RescueReport } from './rescue-report';
 import { useStaged } from './use-staged';
 

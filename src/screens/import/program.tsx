@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 
-import { toInstant } from '@/domain/dates';
+import { now } from '@/device/clock';
 import { diffDays, type DayChange, type ItemChange } from '@/domain/program-diff';
 import { useDiary } from '@/hooks/use-diary';
 import { t } from '@/locale';
@@ -86,7 +86,7 @@ export function ProgramImportScreen() {
             plan={(db, text) => planImport(db, text, updates, useSettings.getState())}
             review={(plan) => <ReviewList lines={reviewLines(plan)} />}
             apply={async (plan) => {
-                await applyImport(diary, plan, source, toInstant(Date.now()));
+                await applyImport(diary, plan, source, now());
                 showToast(t('ai:import.applied'));
             }}
             leaveTo={() => router.dismissTo('/programs')}

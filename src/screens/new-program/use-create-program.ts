@@ -1,4 +1,4 @@
-import { toInstant } from '@/domain/dates';
+import { now } from '@/device/clock';
 import { useWrite } from '@/hooks/use-diary';
 import { t } from '@/locale';
 import { addProgram, type NewProgram } from '@/records/programs/write';
@@ -7,7 +7,7 @@ import { showToast } from '@/stores/overlays';
 export function useCreateProgram() {
     const write = useWrite();
     return async ({ name, kind, source, days }: Omit<NewProgram, 'createdAt'>) => {
-        const createdAt = toInstant(Date.now());
+        const createdAt = now();
         const { isActive } = await write(addProgram, { name, kind, source, days, createdAt });
         showToast(t(isActive ? 'programs:created' : 'programs:added', { name }));
     };

@@ -12,6 +12,7 @@ import { plannedPaceUnit, type PlannedItem } from '@/domain/program';
 import { changeItem } from '@/domain/program-edit';
 import { valueOf } from '@/domain/typing/reading';
 import { readRest, readTime } from '@/domain/typing/time';
+import { isRoadUnit } from '@/domain/units';
 import { t } from '@/locale';
 import { useSettings } from '@/stores/settings';
 
@@ -28,7 +29,7 @@ function ItemForm({
     const settings = useSettings();
     const { type, name } = item.exercise;
     const planned = item.prescription.distanceUnit;
-    const road = planned === 'km' || planned === 'mi' ? planned : settings.distanceUnit;
+    const road = isRoadUnit(planned) ? planned : settings.distanceUnit;
     const usualUnit = type === 'swim' ? (planned ?? settings.poolUnit) : road;
     const form = useScreenForm({
         schema: prescriptionSchema(type, usualUnit),

@@ -2,15 +2,13 @@ import * as z from 'zod/mini';
 
 import { fieldText, optionalField, requiredField } from '@/components/forms/rules';
 import type { ExerciseType } from '@/domain/exercise';
-import { formatClock } from '@/domain/format';
+import { clockText } from '@/domain/format';
 import { LIMITS } from '@/domain/limits';
 import { mostSets, repsFault, type Prescription } from '@/domain/program';
 import { readDistance, readNumber } from '@/domain/typing/numbers';
 import { readPace, readRest, readTime } from '@/domain/typing/time';
 import { fromMetres, type DistanceUnit } from '@/domain/units';
 import { t } from '@/locale';
-
-const clockText = (seconds: number | null) => (seconds === null ? '' : formatClock(seconds));
 
 export const prescriptionTexts = (plan: Prescription) => ({
     sets: String(plan.sets),

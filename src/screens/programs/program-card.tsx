@@ -11,7 +11,7 @@ import { ListRow } from '@/components/layout/list-row';
 import { Column, Row } from '@/components/layout/stacks';
 import { openMenu } from '@/components/overlays/menu';
 import { Caption } from '@/components/text';
-import { toInstant } from '@/domain/dates';
+import { now } from '@/device/clock';
 import { LIMITS } from '@/domain/limits';
 import type { Program } from '@/domain/program';
 import { useWrite } from '@/hooks/use-diary';
@@ -29,7 +29,7 @@ export function ProgramCard({ program }: { program: Program }) {
         write(addProgram, {
             ...program,
             name: t('programs:copyOf', { name }).slice(0, LIMITS.nameLength),
-            createdAt: toInstant(Date.now()),
+            createdAt: now(),
         });
 
     async function remove() {

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/buttons/button';
 import { Text } from '@/components/text';
+import { now } from '@/device/clock';
 import type { Instant } from '@/domain/dates';
 import { formatClock } from '@/domain/format';
 import type { Workout } from '@/domain/workout/model';
@@ -11,7 +12,7 @@ import { t } from '@/locale';
 import { RADIUS, themedStyles } from '@/theme';
 
 import { useLogger, useLoggerState } from '../state/context';
-import { edit, now } from '../state/logger';
+import { edit } from '../state/logger';
 
 function Countdown({ endsAt }: { endsAt: Instant }) {
     const styles = useStyles();

@@ -5,7 +5,6 @@ import { paceSuffix } from '@/domain/pace';
 import { valueOf } from '@/domain/typing/reading';
 import { SPORT_UNITS } from '@/domain/units';
 import { appendRepeats, repeatsOf } from '@/domain/workout/blocks';
-import { firstField } from '@/domain/workout/fields';
 import type { Entry } from '@/domain/workout/model';
 import { readRepeat, startingRepeat } from '@/domain/workout/repeat-form';
 import { blankSegment, sportOf } from '@/domain/workout/segments';
@@ -15,7 +14,7 @@ import { useSettings } from '@/stores/settings';
 import { EffortChoices } from '../sheets/effort-choices';
 import { RestKind, restLabel } from '../sheets/rest-kind';
 import { useLogger } from '../state/context';
-import { editEntry } from '../state/logger';
+import { editEntry, typingInto } from '../state/logger';
 import { lastEntry } from '../state/rows';
 import { KeypadForm } from './keypad-form';
 
@@ -38,7 +37,7 @@ export function RepeatPanel({ entry }: { entry: Entry }) {
         editEntry(logger, entry.id, (current) => appendRepeats(current, repeats), {
             panel: null,
             activeRowId: first.id,
-            typing: { rowId: first.id, field: firstField(first), draft: null },
+            typing: typingInto(first),
         });
     }
 

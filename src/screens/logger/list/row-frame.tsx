@@ -10,7 +10,6 @@ import { GUTTER, RADIUS, themedStyles, TOUCH_TARGET, useColors } from '@/theme';
 
 import { useLogger } from '../state/context';
 import { toggleRow } from '../state/rows';
-import { stopTiming } from '../state/stopwatch';
 import { ROW_PADDING } from './columns';
 import type { RowView } from './use-row';
 
@@ -34,10 +33,6 @@ export function RowFrame(props: RowFrameProps) {
     const colors = useColors();
     const logger = useLogger();
     const isDone = row.completedAt !== null;
-    const tick = () =>
-        logger.getState().workout.stopwatchSegmentId === row.id
-            ? stopTiming(logger)
-            : toggleRow(logger, row.id);
     const dim = isActive ? 'mutedOnActive' : 'muted';
 
     return (
@@ -56,7 +51,7 @@ export function RowFrame(props: RowFrameProps) {
                 <Touchable
                     aria-label={t('logger:complete', { name })}
                     isOn={isDone}
-                    onPress={tick}
+                    onPress={() => toggleRow(logger, row.id)}
                     style={styles.target}
                 >
                     <View

@@ -1,8 +1,8 @@
-import { formatClock, formatGap } from '@/domain/format';
+import { clockText, formatClock, formatGap } from '@/domain/format';
 import { convertPace, formatPace, paceSuffix, type PaceUnit } from '@/domain/pace';
 import type { RoadUnit } from '@/domain/units';
 import { placeInBlock } from '@/domain/workout/blocks';
-import { distanceText, effortText, paceText } from '@/domain/workout/fields';
+import { distanceText, paceText } from '@/domain/workout/fields';
 import type { SegmentRow } from '@/domain/workout/model';
 import { gapToPar, parFor, type Par } from '@/domain/workout/par';
 import { lengthsOf, paceDoubt, restAfter, rowPaceUnit } from '@/domain/workout/segments';
@@ -94,7 +94,7 @@ export function SegmentRowView({ id }: { id: string }) {
                 {...field}
                 field="time"
                 width={timeWidth}
-                text={effortText(row.timeSec, true)}
+                text={clockText(row.timeSec)}
                 isDerived={row.derived === 'time'}
             />
             <RowField

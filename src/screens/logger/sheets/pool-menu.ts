@@ -1,11 +1,9 @@
 import { openMenu } from '@/components/overlays/menu';
-import type { Entry } from '@/domain/workout/model';
+import type { Pool } from '@/domain/workout/model';
 import { t } from '@/locale';
 
 import { choosePool, openPanel } from '../state/entries';
 import type { Logger } from '../state/logger';
-
-type Pool = Pick<Entry, 'poolLength' | 'poolUnit'>;
 
 const USUAL_POOLS: Pool[] = [
     { poolLength: 25, poolUnit: 'm' },

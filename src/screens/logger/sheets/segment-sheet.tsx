@@ -1,6 +1,7 @@
 import { Button } from '@/components/buttons/button';
 import { DurationStepper } from '@/components/buttons/stepper';
 import { Caption } from '@/components/text';
+import { now } from '@/device/clock';
 import { LIMITS } from '@/domain/limits';
 import { blockAround } from '@/domain/workout/blocks';
 import { findSegment } from '@/domain/workout/edit';
@@ -11,8 +12,8 @@ import { closeSheet } from '@/stores/overlays';
 
 import { RpePicker } from '../dock/rpe-picker';
 import { useLogger, useLoggerState } from '../state/context';
-import { now } from '../state/logger';
-import { moveOn, saveRows } from '../state/rows';
+import { saveRows } from '../state/rows';
+import { moveOn } from '../state/typing';
 import { EffortChoices } from './effort-choices';
 import { RestKind, restLabel } from './rest-kind';
 import { RowToolbar } from './row-toolbar';

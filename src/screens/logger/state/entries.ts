@@ -3,15 +3,15 @@ import type { ExerciseBrief } from '@/domain/exercise';
 import { copyLast } from '@/domain/workout/copy-last';
 import { findEntry } from '@/domain/workout/edit';
 import { newEntry, swapExercise } from '@/domain/workout/entries';
-import { isCompleted, rowsOf, type Entry, type Workout } from '@/domain/workout/model';
+import { isCompleted, rowsOf, type Entry, type Pool, type Workout } from '@/domain/workout/model';
 import { withPool } from '@/domain/workout/segments';
 import { t } from '@/locale';
 import { readLastTime } from '@/records/workouts/last-time';
 import { showError } from '@/stores/overlays';
 import { changeSettings } from '@/stores/settings';
 
-import { edit, editEntry, typingIfEmpty, type Logger } from './logger';
-import { lastEntry, rowKit } from './rows';
+import { edit, editEntry, rowKit, typingIfEmpty, type Logger } from './logger';
+import { lastEntry } from './rows';
 
 /** Reads "last time" again: for a new exercise, or after the workout's date has changed. */
 async function refreshLastTime(logger: Logger, added?: ExerciseBrief) {
@@ -69,11 +69,7 @@ export function copyLastTime(logger: Logger, entryId: string) {
 }
 
 /** Swims that have not begun move to the pool too, and a live workout's is remembered. */
-export function choosePool(
-    logger: Logger,
-    entryId: string,
-    pool: Pick<Entry, 'poolLength' | 'poolUnit'>,
-) {
+export function choosePool(logger: Logger, entryId: string, pool: Pool) {
     const follows = ({ id, exercise, segments }: Entry) =>
         id === entryId || (exercise.type === 'swim' && !segments.some(isCompleted));
     const move = (entry: Entry) => (follows(entry) ? withPool(entry, pool) : entry);

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { now } from '@/device/clock';
 import { Refusal } from '@/domain/refusal';
 import { finishedVersion, untickedRows } from '@/domain/workout/finish';
 import { stopStopwatch } from '@/domain/workout/timers';
@@ -9,7 +10,7 @@ import { finishWorkout } from '@/records/workouts/finish';
 import { deleteWorkout } from '@/records/workouts/save';
 import { ask, confirmDanger } from '@/stores/overlays';
 
-import { now, type Logger } from './logger';
+import { type Logger } from './logger';
 
 /** Leaves the logger without its question about unsaved edits. */
 export type Leave = (navigate?: () => void) => void;

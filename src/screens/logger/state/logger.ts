@@ -1,9 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Diary } from '@/db/diary';
-import { toInstant } from '@/domain/dates';
+import { newId } from '@/device/id';
 import { LIMITS } from '@/domain/limits';
 import { changeEntry, countRows, findRow, nextPendingRow } from '@/domain/workout/edit';
+import type { RowKit } from '@/domain/workout/entries';
 import { firstField, type Field } from '@/domain/workout/fields';
 import { isSet, rowsOf, type Entry, type Row, type Workout } from '@/domain/workout/model';
 import { hasMeasure } from '@/domain/workout/segments';
@@ -11,6 +12,7 @@ import { NO_STOPWATCH } from '@/domain/workout/timers';
 import { t } from '@/locale';
 import type { OpenedWorkout } from '@/records/workouts/open';
 import { tell } from '@/stores/overlays';
+import { useSettings } from '@/stores/settings';
 
 import { createAutosave } from './autosave';
 
@@ -36,17 +38,21 @@ export interface LoggerState extends OpenedWorkout {
 /** One open workout. It is edited in memory, so a key shows at once, and saved right behind. */
 export type Logger = StoreApi<LoggerState> & { diary: Diary; save: () => void };
 
-export const now = () => toInstant(Date.now());
-
 const startingRow = (workout: Workout) =>
     findRow(workout, workout.stopwatchSegmentId)?.row ??
     nextPendingRow(workout, null) ??
     (workout.state === 'finished' ? undefined : workout.entries.flatMap(rowsOf).at(-1));
 
+export const typingInto = (row: Row): Typing => ({
+    rowId: row.id,
+    field: firstField(row),
+    draft: null,
+});
+
 /** An empty segment has one use, so its keypad opens unasked. */
 export function typingIfEmpty(row: Row | undefined): Typing | null {
     if (!row || isSet(row) || hasMeasure(row)) return null;
-    return { rowId: row.id, field: firstField(row), draft: null };
+    return typingInto(row);
 }
 
 export function createLogger(diary: Diary, opened: OpenedWorkout): Logger {
@@ -63,10 +69,18 @@ export function createLogger(diary: Diary, opened: OpenedWorkout): Logger {
     const save = createAutosave(
         diary,
         () => store.getState().workout,
-        (saveError) => store.setState({ saveError }),
+        // Returning the same state spares every row a second look after each key's save.
+        (saveError) =>
+            store.setState((state) => (state.saveError === saveError ? state : { saveError })),
     );
     return { ...store, diary, save };
 }
+
+export const rowKit = (logger: Logger): RowKit => ({
+    newId,
+    settings: useSettings.getState(),
+    profiles: logger.getState().profiles,
+});
 
 interface EditOptions extends Partial<Omit<LoggerState, 'workout'>> {
     /** Offers to undo the edit, under this message. */

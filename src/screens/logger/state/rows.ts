@@ -1,21 +1,16 @@
-import { newId } from '@/device/id';
-import { findRow, insertRows, nextPendingRow, replaceRows } from '@/domain/workout/edit';
-import { lastTimeOf, rowToAppend, type RowKit } from '@/domain/workout/entries';
-import { effortField, firstField, type Field } from '@/domain/workout/fields';
+import { now } from '@/device/clock';
+import { findEntry, findRow, insertRows, nextPendingRow, replaceRows } from '@/domain/workout/edit';
+import { lastTimeOf, rowToAppend } from '@/domain/workout/entries';
+import { effortField, type Field } from '@/domain/workout/fields';
 import { isCompleted, isSet, rowsOf, type Entry, type Row } from '@/domain/workout/model';
 import { countIfMeasured, hasMeasure, stepDistance } from '@/domain/workout/segments';
 import { completeSet, hintFor, stepEffort, stepWeight } from '@/domain/workout/sets';
 import { NO_REST, restEarned, startRest } from '@/domain/workout/timers';
 import { useSettings } from '@/stores/settings';
 
-import { edit, editEntry, now, type Logger, type LoggerState } from './logger';
+import { edit, editEntry, rowKit, typingInto, type Logger, type LoggerState } from './logger';
+import { stopTiming } from './stopwatch';
 import { focusField } from './typing';
-
-export const rowKit = (logger: Logger): RowKit => ({
-    newId,
-    settings: useSettings.getState(),
-    profiles: logger.getState().profiles,
-});
 
 export const lastEntry = ({ workout, lastTime }: LoggerState, entry: Entry) =>
     lastTimeOf(workout, entry, lastTime);
@@ -26,6 +21,7 @@ export const saveRows = (logger: Logger, rows: readonly Row[], undoable?: string
 /** Ticks a row, accepting its hints and starting its rest; or takes the tick back. */
 export function toggleRow(logger: Logger, rowId: string) {
     const state = logger.getState();
+    if (state.workout.stopwatchSegmentId === rowId) return stopTiming(logger);
     const place = findRow(state.workout, rowId);
     if (!place) return;
     const { entry, row, index } = place;
@@ -56,23 +52,14 @@ export function toggleRow(logger: Logger, rowId: string) {
     });
 }
 
-/** Hides the keypad and makes the next row still to do the active one. */
-export function moveOn(logger: Logger) {
-    const { workout, activeRowId } = logger.getState();
-    logger.setState({
-        typing: null,
-        activeRowId: nextPendingRow(workout, activeRowId)?.id ?? activeRowId,
-    });
-}
-
 /** Clones an entry's last row. A new segment is there to be typed into, so its keypad opens. */
 export function appendRow(logger: Logger, entryId: string) {
-    const entry = logger.getState().workout.entries.find(({ id }) => id === entryId);
+    const entry = findEntry(logger.getState().workout, entryId);
     if (!entry) return;
     const row = rowToAppend(entry, rowKit(logger));
     editEntry(logger, entryId, () => insertRows(entry, rowsOf(entry).length, [row]), {
         activeRowId: row.id,
-        typing: isSet(row) ? null : { rowId: row.id, field: firstField(row), draft: null },
+        typing: isSet(row) ? null : typingInto(row),
     });
 }
 

@@ -1,3 +1,4 @@
+import { now } from '@/device/clock';
 import { secondsBetween } from '@/domain/dates';
 import { changeEntry, findSegment, insertRows, nextPendingRow } from '@/domain/workout/edit';
 import { rowToAppend } from '@/domain/workout/entries';
@@ -5,8 +6,7 @@ import { isCompleted, type SegmentRow } from '@/domain/workout/model';
 import { startStopwatch, stopStopwatch } from '@/domain/workout/timers';
 import { t } from '@/locale';
 
-import { edit, now, type Logger, type LoggerState } from './logger';
-import { rowKit } from './rows';
+import { edit, rowKit, type Logger, type LoggerState } from './logger';
 
 // Start turns into Stop under the thumb, and no segment is this short.
 const DOUBLE_TAP_SEC = 0.35;

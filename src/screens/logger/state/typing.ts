@@ -1,3 +1,4 @@
+import { now } from '@/device/clock';
 import { cycleUnit, pressKey, type Key } from '@/domain/typing/keys';
 import { SPORT_UNITS, WEIGHT_UNITS } from '@/domain/units';
 import { findRow, nextPendingRow, replaceRows } from '@/domain/workout/edit';
@@ -16,7 +17,7 @@ import { t } from '@/locale';
 import { describeProblem } from '@/locale/problems';
 import { useSettings } from '@/stores/settings';
 
-import { edit, now, type Logger } from './logger';
+import { edit, type Logger } from './logger';
 
 function typingPlace(logger: Logger) {
     const { typing, workout } = logger.getState();
@@ -91,13 +92,21 @@ export function settleField(logger: Logger, rowId: string, field: Field) {
     logger.setState({ typing: { ...typing, draft: null } });
 }
 
-/** Hides the keypad. After a segment that has its time, the next row becomes the active one. */
+/** Hides the keypad and makes the next row still to do the active one. */
+export function moveOn(logger: Logger) {
+    const { workout, activeRowId } = logger.getState();
+    logger.setState({
+        typing: null,
+        activeRowId: nextPendingRow(workout, activeRowId)?.id ?? activeRowId,
+    });
+}
+
+/** Hides the keypad, and moves on only from a segment that has its time. */
 export function stopTyping(logger: Logger) {
     const { workout, activeRowId } = logger.getState();
     const row = findRow(workout, activeRowId)?.row;
-    const isDone = row && isCompleted(row) && !isSet(row) && row.timeSec !== null;
-    const next = isDone ? nextPendingRow(workout, row.id) : undefined;
-    logger.setState({ typing: null, activeRowId: next?.id ?? activeRowId });
+    if (row && isCompleted(row) && !isSet(row) && row.timeSec !== null) moveOn(logger);
+    else logger.setState({ typing: null });
 }
 
 export function focusNextField(logger: Logger) {

@@ -1,0 +1,3 @@
+import { toInstant } from '@/domain/dates';
+
+export const now = () => toInstant(Date.now());
